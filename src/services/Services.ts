@@ -1,0 +1,17 @@
+import type { Billing } from './billing/Billing';
+import type { HomeGateway } from './home/createHomeGateway';
+import type { Phone } from './Phone';
+import type { KeyValueStorage } from './storage/KeyValueStorage';
+
+/** Everything through which the app touches the outside. The entry point supplies it. */
+export interface Services {
+  homeGateway: HomeGateway;
+  billing: Billing;
+  storage: KeyValueStorage;
+  phone: Phone;
+  shareJsonFile: (fileName: string, json: string) => Promise<void>;
+  isOnLocalNetwork: () => Promise<boolean>;
+  /** False on a platform that gives apps no accessory diagnostics, where Pro is not sold. */
+  isScanSupported: () => boolean;
+  createId: () => string;
+}
