@@ -1,0 +1,60 @@
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorRecovery } from './src/components/app/ErrorRecovery';
+import { MessageSnackbar } from './src/components/app/MessageSnackbar';
+import { ScanProblemDialog } from './src/components/scan/ScanProblemDialog';
+import { FONT_ASSETS } from './src/constants/fontAssets';
+import { createPaperTheme } from './src/constants/libraryThemes';
+import { AppContext } from './src/hooks/AppContext';
+import { useTheme } from './src/hooks/useTheme';
+import { RootNavigator } from './src/navigation/RootNavigator';
+import {
+  NATIVE_SHEET_PRESENTATION,
+  type SheetPresentation,
+} from './src/navigation/sheetPresentation';
+import type { Services } from './src/services/Services';
+import { createStores, loadStores } from './src/stores/createStores';
+
+interface AppProps {
+  services: Services;
+  sheets?: SheetPresentation;
+}
+
+export function App({
+  services,
+  sheets = NATIVE_SHEET_PRESENTATION,
+}: AppProps): ReactElement | null {
+  const theme = useTheme();
+  const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
+  const [context] = useState(() => ({ services, stores: createStores(services) }));
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+
+  useEffect(() => {
+    void loadStores(context.stores);
+  }, [context]);
+
+  // The splash screen stays up until the first view is rendered.
+  if (!areFontsLoaded && !fontError) return null;
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <AppContext value={context}>
+          <PaperProvider theme={paperTheme}>
+            <ErrorBoundary FallbackComponent={ErrorRecovery}>
+              <RootNavigator sheets={sheets} />
+              <ScanProblemDialog />
+              <MessageSnackbar />
+            </ErrorBoundary>
+          </PaperProvider>
+        </AppContext>
+        <StatusBar style="light" />
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

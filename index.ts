@@ -1,0 +1,8 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { App } from './App';
+import { createServices } from './src/services/createServices';
+
+const services = createServices();
+
+registerRootComponent(() => createElement(App, { services }));

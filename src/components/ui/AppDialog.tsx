@@ -1,0 +1,61 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+import { useTheme } from '../../hooks/useTheme';
+import { AppText } from './AppText';
+import { Button, type ButtonProps } from './Button';
+
+interface AppDialogProps {
+  title: string;
+  message?: string;
+  /** Rendered in a portal, outside the navigation context. */
+  children?: ReactNode;
+  actions: ButtonProps[];
+  /** Called for a tap outside the dialog and for Android's back button. */
+  onDismiss: () => void;
+}
+
+/** Visible while mounted. It stays above the keyboard. */
+export function AppDialog({
+  title,
+  message,
+  children,
+  actions,
+  onDismiss,
+}: AppDialogProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Portal>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={styles.fill}>
+          <Modal
+            visible
+            onDismiss={onDismiss}
+            overlayAccessibilityLabel="Close dialog"
+            contentContainerStyle={[styles.dialog, { backgroundColor: colors.surface }]}
+          >
+            <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+              <AppText role="heading" variant="title">
+                {title}
+              </AppText>
+              {message ? <AppText color="secondaryText">{message}</AppText> : null}
+              {children}
+            </ScrollView>
+            <View style={styles.actions}>
+              {actions.map((action) => (
+                <Button key={action.label} variant="text" {...action} />
+              ))}
+            </View>
+          </Modal>
+        </View>
+      </KeyboardAvoidingView>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  dialog: { alignSelf: 'center', width: '88%', maxWidth: 440, maxHeight: '92%', borderRadius: 24 },
+  content: { gap: 12, padding: 24, paddingBottom: 8 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', padding: 12 },
+});

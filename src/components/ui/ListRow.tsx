@@ -1,0 +1,73 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { IconName } from '../../constants/icons';
+import type { Tone } from '../../constants/theme';
+import { useTheme } from '../../hooks/useTheme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { IconBadge } from './IconBadge';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  iconTone?: Tone | 'leader';
+  /** Moves under the text when the row is too narrow for both. */
+  trailing?: ReactNode;
+  /** Makes the row a button with a chevron. */
+  onPress?: () => void;
+}
+
+export function ListRow(props: ListRowProps): ReactElement {
+  const { title, subtitle, icon, iconTone, trailing, onPress } = props;
+  const { colors } = useTheme();
+  const content = (
+    <>
+      {icon && <IconBadge icon={icon} tone={iconTone} />}
+      <View style={styles.body}>
+        <View style={styles.text}>
+          <AppText variant="bodyStrong">{title}</AppText>
+          {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
+        </View>
+        {trailing}
+      </View>
+    </>
+  );
+  if (!onPress) {
+    return (
+      <View accessible style={styles.row}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      {content}
+      <View style={styles.chevron}>
+        <Icon name="chevron-right" color={colors.outline} />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: 60,
+    paddingHorizontal: 14,
+    paddingVertical: 11,
+  },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+    rowGap: 4,
+  },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: '52%' },
+  chevron: { marginLeft: -8, marginRight: -4 },
+});

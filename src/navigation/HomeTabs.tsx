@@ -1,0 +1,46 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../components/ui/Icon';
+import type { IconName } from '../constants/icons';
+import { TAB_BAR_HEIGHT } from '../constants/layout';
+import { TEXT_STYLES } from '../constants/typography';
+import { useTheme } from '../hooks/useTheme';
+import { BatteriesScreen } from '../screens/BatteriesScreen';
+import { DevicesScreen } from '../screens/DevicesScreen';
+import { FaultsScreen } from '../screens/FaultsScreen';
+import { GraphScreen } from '../screens/GraphScreen';
+import type { HomeRoutes } from './routes';
+
+const Tabs = createBottomTabNavigator<HomeRoutes>();
+
+const TAB_ICONS: Record<keyof HomeRoutes, IconName> = {
+  Graph: 'graph-outline',
+  Devices: 'format-list-bulleted',
+  Batteries: 'battery-70',
+  Faults: 'alert-outline',
+};
+
+export function HomeTabs(): ReactElement {
+  const { colors } = useTheme();
+  const height = TAB_BAR_HEIGHT + useSafeAreaInsets().bottom;
+  return (
+    <Tabs.Navigator
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        tabBarIcon: ({ color }) => <Icon name={TAB_ICONS[route.name]} color={color} size={24} />,
+        tabBarAccessibilityLabel: route.name,
+        tabBarInactiveTintColor: colors.secondaryText,
+        tabBarLabelStyle: TEXT_STYLES.caption,
+        tabBarAllowFontScaling: false,
+        tabBarLabelPosition: 'below-icon',
+        tabBarStyle: { height, paddingTop: 2 },
+      })}
+    >
+      <Tabs.Screen name="Graph" component={GraphScreen} />
+      <Tabs.Screen name="Devices" component={DevicesScreen} />
+      <Tabs.Screen name="Batteries" component={BatteriesScreen} />
+      <Tabs.Screen name="Faults" component={FaultsScreen} />
+    </Tabs.Navigator>
+  );
+}

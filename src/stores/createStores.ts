@@ -1,0 +1,40 @@
+import type { StoreApi } from 'zustand/vanilla';
+import type { Services } from '../services/Services';
+import { createHistoryStore, type HistoryState } from './createHistoryStore';
+import { createHomeStore, type HomeState } from './createHomeStore';
+import { createMessageStore, type MessageState } from './createMessageStore';
+import { createNicknameStore, type NicknameState } from './createNicknameStore';
+import { createProStore, type ProState } from './createProStore';
+import { createScanStore, type ScanState } from './createScanStore';
+import { createSnapshotStore, type SnapshotState } from './createSnapshotStore';
+
+export interface StoreStates {
+  messages: MessageState;
+  snapshots: SnapshotState;
+  history: HistoryState;
+  homes: HomeState;
+  nicknames: NicknameState;
+  pro: ProState;
+  scan: ScanState;
+}
+
+export type Stores = { [Name in keyof StoreStates]: StoreApi<StoreStates[Name]> };
+
+export function createStores(services: Services): Stores {
+  const messages = createMessageStore();
+  const { showMessage } = messages.getState();
+  const snapshots = createSnapshotStore(services, showMessage);
+  const history = createHistoryStore(snapshots);
+  const homes = createHomeStore(services);
+  const nicknames = createNicknameStore(services, showMessage);
+  const pro = createProStore(services);
+  const scan = createScanStore(services, { snapshots, history, homes, pro, messages });
+  return { messages, snapshots, history, homes, nicknames, pro, scan };
+}
+
+/** Reads stored data at launch. Each store reports its own failures. */
+export async function loadStores({ snapshots, homes, nicknames, pro }: Stores): Promise<void> {
+  await Promise.all([nicknames.getState().loadNicknames(), homes.getState().loadHomes()]);
+  await snapshots.getState().loadScans();
+  await pro.getState().verifyEntitlement();
+}
