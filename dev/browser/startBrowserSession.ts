@@ -1,0 +1,67 @@
+import { chromium } from 'playwright-core';
+import which from 'which';
+import type { FakeSettings } from '../fakes/FakeSettings';
+import type { DevGlobals } from '../preview/DevGlobals';
+import { AppPage } from './AppPage';
+import { startDevServer } from './startDevServer';
+
+const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** The first load waits for Metro to build the bundle. */
+const LOAD_TIMEOUT_MS = 300_000;
+const ACTION_TIMEOUT_MS = 20_000;
+
+export interface PageOptions {
+  settings?: Partial<FakeSettings>;
+  viewport?: { width: number; height: number };
+  colorScheme?: 'light' | 'dark';
+}
+
+export interface BrowserSession {
+  /** Opens a fresh install of the dev app, with touch input. */
+  openApp: (options?: PageOptions) => Promise<AppPage>;
+  close: () => Promise<void>;
+}
+
+function findChromiumPath(): string {
+  const [executablePath] = [
+    process.env.CHROMIUM_PATH as string | undefined,
+    ...CHROMIUM_COMMANDS.map((command) => which.sync(command, { nothrow: true })),
+  ].filter(Boolean);
+  if (!executablePath) throw new Error('Chromium is not on PATH and CHROMIUM_PATH is not set');
+  return executablePath;
+}
+
+export async function startBrowserSession(): Promise<BrowserSession> {
+  const executablePath = findChromiumPath();
+  const server = await startDevServer();
+  const browser = await chromium.launch({ executablePath });
+
+  async function openApp(options: PageOptions = {}): Promise<AppPage> {
+    const { settings, viewport = { width: 390, height: 844 }, colorScheme } = options;
+    const page = await browser.newPage({
+      viewport,
+      colorScheme,
+      deviceScaleFactor: 2,
+      hasTouch: true,
+      isMobile: true,
+      locale: 'en-GB',
+    });
+    page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+    const app = new AppPage(page, server.url);
+    const initialSettings: Partial<FakeSettings> = { latency: 'instant', ...settings };
+    await page.addInitScript((json) => {
+      (globalThis as DevGlobals).initialFakeSettings = JSON.parse(json) as Partial<FakeSettings>;
+    }, JSON.stringify(initialSettings));
+    await page.goto(server.url, { timeout: LOAD_TIMEOUT_MS });
+    return app;
+  }
+
+  return {
+    openApp,
+    close: async () => {
+      await browser.close();
+      server.stop();
+    },
+  };
+}

@@ -1,0 +1,43 @@
+import { createHomeGateway } from '../../src/services/home/createHomeGateway';
+import type { HomeTransport } from '../../src/services/home/HomeTransport';
+import { isOnLocalNetwork } from '../../src/services/scan/isOnLocalNetwork';
+import type { Services } from '../../src/services/Services';
+import { createFakeBilling } from './createFakeBilling';
+import type { FakeSettingsStore } from './createFakeSettingsStore';
+import { createId } from './createId';
+
+/** What `expo-network` reports as the default route on iOS. */
+const NETWORK_TYPES = { wifi: 'WIFI', vpn: 'UNKNOWN', cellular: 'CELLULAR' };
+
+/** The services that differ between the dev app and tests. */
+type HostServices = Pick<Services, 'storage' | 'phone' | 'shareJsonFile'>;
+
+export function createFakeServices(
+  settings: FakeSettingsStore,
+  transport: HomeTransport,
+  { storage, phone, shareJsonFile }: HostServices,
+): Services {
+  function assertDiskAvailable(): void {
+    if (settings.getState().disk === 'full') throw new Error('Scripted failure: disk=full');
+  }
+
+  return {
+    homeGateway: createHomeGateway(transport),
+    billing: createFakeBilling(settings),
+    storage: {
+      ...storage,
+      setItem: async (key, value) => {
+        assertDiskAvailable();
+        await storage.setItem(key, value);
+      },
+    },
+    phone,
+    shareJsonFile: async (fileName, json) => {
+      assertDiskAvailable();
+      await shareJsonFile(fileName, json);
+    },
+    isOnLocalNetwork: () => isOnLocalNetwork(NETWORK_TYPES[settings.getState().network], transport),
+    isScanSupported: () => settings.getState().homeAccess !== 'platformUnsupported',
+    createId,
+  };
+}

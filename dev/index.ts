@@ -1,0 +1,40 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { Platform } from 'react-native';
+import { App } from '../App';
+import { createPhone } from '../src/services/createPhone';
+import { shareJsonFile } from '../src/services/shareJsonFile';
+import { createFakeServices } from './fakes/createFakeServices';
+import { createFakeSettingsStore } from './fakes/createFakeSettingsStore';
+import { createFakeTransport } from './fakes/createFakeTransport';
+import { createScenario } from './homes/scenarios';
+import { BROWSER_SHEET_PRESENTATION } from './preview/browserSheetPresentation';
+import { DevFrame } from './preview/DevFrame';
+import type { DevGlobals } from './preview/DevGlobals';
+import { downloadJsonFile } from './preview/downloadJsonFile';
+import { INITIAL_SCENARIO_NAME } from './preview/ScenarioPanel';
+
+const isBrowser = Platform.OS === 'web';
+const devGlobals = globalThis as DevGlobals;
+
+const settings = createFakeSettingsStore({
+  capture: createScenario(INITIAL_SCENARIO_NAME),
+  latency: 'realistic',
+  ...devGlobals.initialFakeSettings,
+});
+devGlobals.fakeSettingsStore = settings;
+
+const services = createFakeServices(settings, createFakeTransport(settings), {
+  storage: AsyncStorage,
+  phone: createPhone(),
+  shareJsonFile: isBrowser ? downloadJsonFile : shareJsonFile,
+});
+const app = createElement(App, {
+  services,
+  sheets: isBrowser ? BROWSER_SHEET_PRESENTATION : undefined,
+});
+
+registerRootComponent(() =>
+  devGlobals.initialFakeSettings ? app : createElement(DevFrame, { settings, app }),
+);

@@ -1,0 +1,9 @@
+/** Stands in for the share sheet in a browser. */
+export function downloadJsonFile(fileName: string, json: string): Promise<void> {
+  const anchor = document.createElement('a');
+  anchor.href = URL.createObjectURL(new Blob([json], { type: 'application/json' }));
+  anchor.download = fileName;
+  anchor.click();
+  URL.revokeObjectURL(anchor.href);
+  return Promise.resolve();
+}
