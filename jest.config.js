@@ -1,5 +1,14 @@
 /** Packages that ship only ES modules, which Jest has to transform. */
-const ES_MODULE_PACKAGES = ['d3-', 'p-limit', 'p-timeout', 'yocto-queue', 'marked', '@noble'];
+const ES_MODULE_PACKAGES = [
+  'd3-',
+  'p-limit',
+  'p-timeout',
+  'yocto-queue',
+  'marked',
+  'rbush',
+  'quickselect',
+  '@noble',
+];
 const ES_MODULE_PATTERN = ES_MODULE_PACKAGES.join('|');
 
 /** `.test.ts` files test code without a UI and run once, in plain Node. */

@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { Services } from '../services/Services';
+import { type AiState, createAiStore } from './createAiStore';
 import { createHistoryStore, type HistoryState } from './createHistoryStore';
 import { createHomeStore, type HomeState } from './createHomeStore';
 import { createMessageStore, type MessageState } from './createMessageStore';
@@ -16,6 +17,7 @@ export interface StoreStates {
   nicknames: NicknameState;
   pro: ProState;
   scan: ScanState;
+  ai: AiState;
 }
 
 export type Stores = { [Name in keyof StoreStates]: StoreApi<StoreStates[Name]> };
@@ -29,12 +31,17 @@ export function createStores(services: Services): Stores {
   const nicknames = createNicknameStore(services, showMessage);
   const pro = createProStore(services);
   const scan = createScanStore(services, { snapshots, history, homes, pro, messages });
-  return { messages, snapshots, history, homes, nicknames, pro, scan };
+  const ai = createAiStore(services, { snapshots, messages });
+  return { messages, snapshots, history, homes, nicknames, pro, scan, ai };
 }
 
 /** Reads stored data at launch. Each store reports its own failures. */
-export async function loadStores({ snapshots, homes, nicknames, pro }: Stores): Promise<void> {
-  await Promise.all([nicknames.getState().loadNicknames(), homes.getState().loadHomes()]);
+export async function loadStores({ snapshots, homes, nicknames, pro, ai }: Stores): Promise<void> {
+  await Promise.all([
+    nicknames.getState().loadNicknames(),
+    homes.getState().loadHomes(),
+    ai.getState().loadAiSettings(),
+  ]);
   await snapshots.getState().loadScans();
   await pro.getState().verifyEntitlement();
 }
