@@ -1,8 +1,8 @@
-import { createHomeGateway } from '../../src/services/home/createHomeGateway';
 import type { HomeTransport } from '../../src/services/home/HomeTransport';
 import { isOnLocalNetwork } from '../../src/services/scan/isOnLocalNetwork';
 import type { Services } from '../../src/services/Services';
 import { createFakeBilling } from './createFakeBilling';
+import { createFakeGateway } from './createFakeGateway';
 import type { FakeSettingsStore } from './createFakeSettingsStore';
 import { createId } from './createId';
 
@@ -22,7 +22,7 @@ export function createFakeServices(
   }
 
   return {
-    homeGateway: createHomeGateway(transport),
+    homeGateway: createFakeGateway(transport),
     billing: createFakeBilling(settings),
     storage: {
       ...storage,
