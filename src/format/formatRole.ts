@@ -1,3 +1,5 @@
+import { getDisplayName } from '../mesh/devices';
+import type { MeshGraph } from '../mesh/MeshGraph';
 import type { DeviceRole, DeviceSnapshot } from '../mesh/model';
 
 export const ROLE_LABELS: Record<DeviceRole, string> = {
@@ -14,4 +16,22 @@ export const ROLE_LABELS: Record<DeviceRole, string> = {
 export function formatRole({ role, isBorderRouter, parentKey }: DeviceSnapshot): string {
   if (isBorderRouter) return role === 'leader' ? 'Leader and border router' : 'Border router';
   return role === 'unknown' && parentKey !== null ? 'Child' : ROLE_LABELS[role];
+}
+
+const CONNECTION_LABELS: Record<NonNullable<DeviceSnapshot['connection']>, string> = {
+  thread: 'Matter over Thread',
+  wifi: 'Matter over Wi-Fi',
+  ethernet: 'Wired',
+  bridged: 'Bridged',
+};
+
+/** Returns null for a device that did not answer and whose role no table gives. */
+export function formatRoleOrConnection(device: DeviceSnapshot, graph: MeshGraph): string | null {
+  const { category, connection, role, parentKey, reachable } = device;
+  if (category === 'homeOnly') return 'Home system only';
+  if (category === 'matterWifi') return connection ? CONNECTION_LABELS[connection] : 'Matter';
+  if (role !== 'unknown') return formatRole(device);
+  const parent = graph.findDevice(parentKey);
+  if (parent) return `Child of ${getDisplayName(parent)}`;
+  return reachable ? formatRole(device) : null;
 }

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import {
@@ -15,6 +15,8 @@ export interface ListGroup<Item> {
   key: string;
   /** Shown with the item count. */
   title?: string;
+  /** Shown under the title. */
+  description?: string;
   items: Item[];
   /** Draws each item as its own card instead of as a row of one card. */
   hasSeparateCards?: boolean;
@@ -27,16 +29,18 @@ interface GroupedListProps<Item> {
   renderItem: (item: Item) => ReactElement;
   header?: ReactElement | null;
   footer?: ReactElement | null;
+  /** The list returns to its top when this changes, as a search query or a filter does. */
+  scrollResetKey?: string;
   /** Called on pull to refresh. The caller shows the progress. */
   onRefresh?: () => void;
 }
 
 type Cell<Item> =
-  | { type: 'heading'; key: string; title: string; count: number }
+  | { type: 'heading'; key: string; title: string; description?: string; count: number }
   | { type: 'item'; key: string; item: Item; isFirst: boolean; isLast: boolean; hasGap: boolean };
 
 function listCells<Item>(group: ListGroup<Item>, getItemKey: (item: Item) => string): Cell<Item>[] {
-  const { key, title, items, hasSeparateCards = false } = group;
+  const { key, title, description, items, hasSeparateCards = false } = group;
   const cells = items.map((item, index): Cell<Item> => ({
     type: 'item',
     key: `${key}:${getItemKey(item)}`,
@@ -46,16 +50,24 @@ function listCells<Item>(group: ListGroup<Item>, getItemKey: (item: Item) => str
     hasGap: hasSeparateCards && index > 0,
   }));
   if (!title || items.length === 0) return cells;
-  return [{ type: 'heading', key, title, count: items.length }, ...cells];
+  return [{ type: 'heading', key, title, description, count: items.length }, ...cells];
 }
 
 /** A virtualized list whose groups look like cards under counted headings. */
 export function GroupedList<Item>(props: GroupedListProps<Item>): ReactElement {
-  const { groups, getItemKey, renderItem, header, footer, onRefresh } = props;
+  const { groups, getItemKey, renderItem, header, footer, scrollResetKey, onRefresh } = props;
   const { colors } = useTheme();
+  const listRef = useRef<FlashListRef<Cell<Item>>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [scrollResetKey]);
 
   function renderCell(cell: Cell<Item>): ReactElement {
-    if (cell.type === 'heading') return <SectionHeading title={cell.title} count={cell.count} />;
+    if (cell.type === 'heading') {
+      return (
+        <SectionHeading title={cell.title} description={cell.description} count={cell.count} />
+      );
+    }
     const shape = [
       cell.isFirst && styles.first,
       cell.isLast && styles.last,
@@ -71,6 +83,7 @@ export function GroupedList<Item>(props: GroupedListProps<Item>): ReactElement {
 
   return (
     <FlashList
+      ref={listRef}
       data={groups.flatMap((group) => listCells(group, getItemKey))}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}

@@ -11,6 +11,8 @@ import { Touchable } from './Touchable';
 interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** A further line that spans the row, under `trailing` too. */
+  note?: string | null;
   icon?: IconName;
   iconTone?: Tone | 'leader';
   /** Moves under the text when the row is too narrow for both. */
@@ -20,7 +22,7 @@ interface ListRowProps {
 }
 
 export function ListRow(props: ListRowProps): ReactElement {
-  const { title, subtitle, icon, iconTone, trailing, onPress } = props;
+  const { title, subtitle, note, icon, iconTone, trailing, onPress } = props;
   const { colors } = useTheme();
   const content = (
     <>
@@ -31,6 +33,11 @@ export function ListRow(props: ListRowProps): ReactElement {
           {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
         </View>
         {trailing}
+        {note ? (
+          <AppText variant="secondary" style={styles.note}>
+            {note}
+          </AppText>
+        ) : null}
       </View>
     </>
   );
@@ -69,5 +76,6 @@ const styles = StyleSheet.create({
     rowGap: 4,
   },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: '52%' },
+  note: { width: '100%' },
   chevron: { marginLeft: -8, marginRight: -4 },
 });

@@ -5,11 +5,13 @@ import { Touchable } from './Touchable';
 
 interface SectionHeadingProps {
   title: string;
+  description?: string;
   count?: number;
   action?: { label: string; onPress: () => void };
 }
 
-export function SectionHeading({ title, count, action }: SectionHeadingProps): ReactElement {
+export function SectionHeading(props: SectionHeadingProps): ReactElement {
+  const { title, description, count, action } = props;
   return (
     <View style={styles.heading}>
       <AppText
@@ -32,13 +34,25 @@ export function SectionHeading({ title, count, action }: SectionHeadingProps): R
           </AppText>
         </Touchable>
       )}
+      {description ? (
+        <AppText variant="secondary" style={styles.description}>
+          {description}
+        </AppText>
+      ) : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'flex-end', gap: 12, paddingHorizontal: 4 },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    columnGap: 12,
+    paddingHorizontal: 4,
+  },
   cell: { paddingTop: 18, paddingBottom: 8 },
   title: { flex: 1 },
+  description: { width: '100%', marginTop: -6, paddingBottom: 8 },
   action: { maxWidth: '45%' },
 });

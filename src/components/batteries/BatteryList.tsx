@@ -1,0 +1,48 @@
+import { type ReactElement, useState } from 'react';
+import { useStartScan } from '../../hooks/useStartScan';
+import { LOW_BATTERY_PERCENT } from '../../mesh/devices';
+import { type BatteryFilter, listBatteryDevices } from '../../mesh/lists/listBatteryDevices';
+import type { DeviceSnapshot } from '../../mesh/model';
+import { EmptyState } from '../ui/EmptyState';
+import { GroupedList } from '../ui/GroupedList';
+import { ListToolbar } from '../ui/ListToolbar';
+import { SegmentedControl } from '../ui/SegmentedControl';
+import { BatteryRow } from './BatteryRow';
+import { describeEmptyBatteryList } from './describeEmptyBatteryList';
+
+const FILTER_OPTIONS: { value: BatteryFilter; label: string }[] = [
+  { value: 'all', label: 'All' },
+  { value: 'low', label: `<${LOW_BATTERY_PERCENT}%` },
+  { value: 'unknown', label: 'Unknown' },
+];
+
+export function BatteryList({ devices }: { devices: DeviceSnapshot[] }): ReactElement {
+  const startScan = useStartScan();
+  const [filter, setFilter] = useState<BatteryFilter>('all');
+  const items = listBatteryDevices(devices, filter);
+  return (
+    <>
+      <ListToolbar>
+        <SegmentedControl
+          label="Battery level"
+          options={FILTER_OPTIONS}
+          value={filter}
+          onChange={setFilter}
+        />
+      </ListToolbar>
+      {items.length > 0 ? (
+        <GroupedList
+          groups={[{ key: 'batteries', items }]}
+          getItemKey={({ deviceKey }) => deviceKey}
+          renderItem={(device) => <BatteryRow device={device} />}
+          scrollResetKey={filter}
+          onRefresh={startScan}
+        />
+      ) : (
+        <EmptyState
+          {...describeEmptyBatteryList(filter, listBatteryDevices(devices, 'unknown').length)}
+        />
+      )}
+    </>
+  );
+}

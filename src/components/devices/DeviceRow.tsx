@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getDeviceIcon } from '../../constants/icons';
+import type { Tone } from '../../constants/theme';
+import { describeStatus } from '../../format/describeStatus';
+import { formatLastKnown } from '../../format/formatLastKnown';
+import { formatRoleOrConnection, ROLE_LABELS } from '../../format/formatRole';
+import { joinDetails } from '../../format/joinText';
+import { useOpenDevice } from '../../hooks/useOpenDevice';
+import { getDisplayName } from '../../mesh/devices';
+import type { ScanAnalysis } from '../../mesh/diagnosis/analyzeSnapshot';
+import { listDeviceWeakPoints } from '../../mesh/diagnosis/listDeviceWeakPoints';
+import type { DeviceSnapshot } from '../../mesh/model';
+import { AppText } from '../ui/AppText';
+import { ListRow } from '../ui/ListRow';
+import { SignalReading } from '../ui/SignalReading';
+import { StatusPill } from '../ui/StatusPill';
+
+interface DeviceRowProps {
+  device: DeviceSnapshot;
+  analysis: ScanAnalysis;
+}
+
+function getIconTone({ reachable, role }: DeviceSnapshot, isWeakPoint: boolean): Tone | 'leader' {
+  if (!reachable) return 'neutral';
+  if (isWeakPoint) return 'error';
+  return role === 'leader' ? 'leader' : 'primary';
+}
+
+function formatLastKnownRole({ role, lastKnownState }: DeviceSnapshot): string | null {
+  if (role !== 'unknown' || !lastKnownState || lastKnownState.role === 'unknown') return null;
+  return formatLastKnown(ROLE_LABELS[lastKnownState.role], lastKnownState);
+}
+
+export function DeviceRow({ device, analysis }: DeviceRowProps): ReactElement {
+  const { snapshot, graph, diagnoses } = analysis;
+  const openDevice = useOpenDevice();
+  const status = describeStatus(device, diagnoses.get(device.deviceKey));
+  const isWeakPoint = listDeviceWeakPoints(snapshot.weakPoints, device).length > 0;
+  const trailing =
+    device.reachable && device.lqi !== null ? (
+      <View style={styles.signalAndStatus}>
+        <SignalReading quality={device.lqi} rssi={device.rssi} />
+        <AppText variant="caption" tone={status.tone}>
+          {status.label}
+        </AppText>
+      </View>
+    ) : (
+      <StatusPill {...status} />
+    );
+  return (
+    <ListRow
+      icon={getDeviceIcon(device)}
+      iconTone={getIconTone(device, isWeakPoint)}
+      title={getDisplayName(device)}
+      subtitle={joinDetails([device.room, formatRoleOrConnection(device, graph)])}
+      note={isWeakPoint ? 'Possible weak point' : formatLastKnownRole(device)}
+      trailing={trailing}
+      onPress={() => openDevice(device)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  signalAndStatus: { alignItems: 'flex-end', gap: 2 },
+});

@@ -1,0 +1,7 @@
+import type { LastKnownState } from '../mesh/model';
+import { formatDateTime } from './formatDate';
+
+/** Labels a value of an earlier scan with its date: "Last known: 6% (Today, 9:38)". */
+export function formatLastKnown(value: string, { readAt }: LastKnownState): string {
+  return `Last known: ${value} (${formatDateTime(readAt)})`;
+}

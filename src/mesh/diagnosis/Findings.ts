@@ -1,0 +1,49 @@
+import type { DeviceSnapshot, WeakPoint } from '../model';
+import type { Diagnosis } from './diagnoseDevices';
+
+export interface WeakPointFinding {
+  kind: 'weakPoint';
+  weakPoint: WeakPoint;
+  /** Of a weak link on a likely path, the end that is further from the border router. */
+  device: DeviceSnapshot;
+  /** The other end of a weak link. */
+  peer: DeviceSnapshot | null;
+  /** The devices whose diagnosis is this link. */
+  affectedDevices: DeviceSnapshot[];
+  /** How many devices have no known path without this link; 0 if the paths are not known. */
+  dependentCount: number;
+}
+
+export interface DiagnosisFinding {
+  kind: 'diagnosis';
+  device: DeviceSnapshot;
+  diagnosis: Diagnosis;
+  /** The other devices behind a weak hop, which get no finding of their own. */
+  affectedDevices: DeviceSnapshot[];
+}
+
+interface FaultFinding {
+  kind: 'fault';
+  device: DeviceSnapshot;
+}
+
+export type Finding = WeakPointFinding | DiagnosisFinding | FaultFinding;
+
+export type NetworkProblem = 'down' | 'split';
+
+export interface Findings {
+  networkProblem: NetworkProblem | null;
+  unanswered: DiagnosisFinding[];
+  weakPoints: WeakPointFinding[];
+  faults: FaultFinding[];
+  /** Diagnoses of devices that answered, except those that a weak point already covers. */
+  unreliable: DiagnosisFinding[];
+  redundantWeakPoints: WeakPointFinding[];
+}
+
+/** Counts what needs action. A network that is down is already counted through its devices. */
+export function countFindings(findings: Findings): number {
+  const { networkProblem, unanswered, weakPoints, faults, unreliable } = findings;
+  const splitCount = networkProblem === 'split' ? 1 : 0;
+  return splitCount + unanswered.length + weakPoints.length + faults.length + unreliable.length;
+}
