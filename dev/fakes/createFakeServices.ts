@@ -3,8 +3,10 @@ import { isOnLocalNetwork } from '../../src/services/scan/isOnLocalNetwork';
 import type { Services } from '../../src/services/Services';
 import { createFakeBilling } from './createFakeBilling';
 import { createFakeGateway } from './createFakeGateway';
+import { createFakeLlmClient } from './createFakeLlmClient';
 import type { FakeSettingsStore } from './createFakeSettingsStore';
 import { createId } from './createId';
+import { createMemoryKeychain } from './createMemoryKeychain';
 
 /** What `expo-network` reports as the default route on iOS. */
 const NETWORK_TYPES = { wifi: 'WIFI', vpn: 'UNKNOWN', cellular: 'CELLULAR' };
@@ -24,6 +26,8 @@ export function createFakeServices(
   return {
     homeGateway: createFakeGateway(transport),
     billing: createFakeBilling(settings),
+    llmClient: createFakeLlmClient(settings),
+    keychain: createMemoryKeychain(),
     storage: {
       ...storage,
       setItem: async (key, value) => {

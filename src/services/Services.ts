@@ -1,5 +1,7 @@
 import type { Billing } from './billing/Billing';
 import type { HomeGateway } from './home/createHomeGateway';
+import type { Keychain } from './keychain/Keychain';
+import type { LlmClient } from './llm/LlmClient';
 import type { Phone } from './Phone';
 import type { KeyValueStorage } from './storage/KeyValueStorage';
 
@@ -7,6 +9,8 @@ import type { KeyValueStorage } from './storage/KeyValueStorage';
 export interface Services {
   homeGateway: HomeGateway;
   billing: Billing;
+  llmClient: LlmClient;
+  keychain: Keychain;
   storage: KeyValueStorage;
   phone: Phone;
   shareJsonFile: (fileName: string, json: string) => Promise<void>;

@@ -6,6 +6,8 @@ import { createBilling } from './billing/createBilling';
 import { createPhone } from './createPhone';
 import { createHomeGateway } from './home/createHomeGateway';
 import { createNativeTransport } from './home/createNativeTransport';
+import { createKeychain } from './keychain/createKeychain';
+import { createLlmClient } from './llm/createLlmClient';
 import { isOnLocalNetwork } from './scan/isOnLocalNetwork';
 import type { Services } from './Services';
 import { shareJsonFile } from './shareJsonFile';
@@ -15,6 +17,8 @@ export function createServices(): Services {
   return {
     homeGateway: createHomeGateway(transport),
     billing: createBilling(async () => (await getNetworkStateAsync()).isInternetReachable === true),
+    llmClient: createLlmClient(),
+    keychain: createKeychain(),
     storage: AsyncStorage,
     phone: createPhone(),
     shareJsonFile,
