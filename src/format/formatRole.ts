@@ -1,6 +1,7 @@
 import { getDisplayName } from '../mesh/devices';
 import type { MeshGraph } from '../mesh/MeshGraph';
 import type { DeviceRole, DeviceSnapshot } from '../mesh/model';
+import { GLOSSARY } from './glossary';
 
 export const ROLE_LABELS: Record<DeviceRole, string> = {
   leader: 'Leader',
@@ -10,6 +11,15 @@ export const ROLE_LABELS: Record<DeviceRole, string> = {
   endDevice: 'End device',
   sleepyEndDevice: 'Sleepy end device',
   unknown: 'Role unknown',
+};
+
+export const ROLE_EXPLANATIONS: Record<Exclude<DeviceRole, 'unknown'>, string> = {
+  leader: GLOSSARY.leader,
+  router: GLOSSARY.router,
+  borderRouter: GLOSSARY.borderRouter,
+  reed: GLOSSARY.reed,
+  endDevice: GLOSSARY.child,
+  sleepyEndDevice: GLOSSARY.sleepyEndDevice,
 };
 
 /** Describes a device's role in the Thread mesh. */

@@ -9,8 +9,8 @@ export const GLOSSARY = {
   extAddress: 'The long address that identifies its Thread radio.',
   rssi: 'Received signal strength. Closer to 0 is stronger; below −85 dBm is weak.',
   lqi: 'How well two devices hear each other, from 0 (barely) to 3 (well).',
-  likelyPath:
-    'The best route that this scan found. Thread chooses its own, and changes it as links change.',
+  reed: 'A child that becomes a router when the mesh needs one more.',
+  sleepyEndDevice: 'A child that sleeps to save battery, while its parent holds its messages.',
   neighbors: 'The devices that it hears directly, with the signal that it receives from each.',
   routes: 'How it reaches each router. A lower cost means fewer or better hops.',
   leaderRouterId: 'The number of the router that it knows as the leader of the mesh.',

@@ -1,27 +1,31 @@
 import type { ReactElement } from 'react';
-import { DeviceActions } from '../components/actions/DeviceActions';
-import { DetailHeading } from '../components/ui/DetailHeading';
+import { DeviceDetail } from '../components/deviceDetail/DeviceDetail';
+import { Button } from '../components/ui/Button';
+import { EmptyState } from '../components/ui/EmptyState';
 import { ListSkeleton } from '../components/ui/ListSkeleton';
-import { getDeviceIcon } from '../constants/icons';
 import { useScanAnalysis } from '../hooks/useScanAnalysis';
-import { getDisplayName } from '../mesh/devices';
 import type { RootScreenProps } from '../navigation/routes';
 
-export function DeviceScreen({ route }: RootScreenProps<'Device'>): ReactElement {
+export function DeviceScreen({ navigation, route }: RootScreenProps<'Device'>): ReactElement {
   const { deviceKey, scanId } = route.params;
-  const device = useScanAnalysis(scanId).analysis?.graph.findDevice(deviceKey);
-  if (!device) return <ListSkeleton />;
+  const { status, analysis } = useScanAnalysis(scanId);
+  if (status === 'loading') return <ListSkeleton />;
+
+  const device = analysis?.graph.findDevice(deviceKey);
+  if (analysis && device)
+    return <DeviceDetail device={device} analysis={analysis} scanId={scanId} />;
   return (
-    <DetailHeading
-      icon={getDeviceIcon(device)}
-      title={getDisplayName(device)}
-      footer={
-        <DeviceActions
-          device={device}
-          isReadOnly={scanId !== undefined}
-          onPressNickname={() => undefined}
-        />
+    <EmptyState
+      icon="help-network-outline"
+      tone="neutral"
+      title={analysis ? 'No longer in this scan' : 'This scan could not be opened'}
+      message={
+        analysis
+          ? 'The latest scan did not find this device. It may have left your home or the mesh.'
+          : 'It may have been deleted.'
       }
-    />
+    >
+      <Button label="Go back" variant="tonal" onPress={() => navigation.goBack()} />
+    </EmptyState>
   );
 }

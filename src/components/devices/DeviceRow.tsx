@@ -9,7 +9,7 @@ import { joinDetails } from '../../format/joinText';
 import { useOpenDevice } from '../../hooks/useOpenDevice';
 import { getDisplayName } from '../../mesh/devices';
 import type { ScanAnalysis } from '../../mesh/diagnosis/analyzeSnapshot';
-import { listDeviceWeakPoints } from '../../mesh/diagnosis/listDeviceWeakPoints';
+import { listDeviceWeakPoints } from '../../mesh/diagnosis/Findings';
 import type { DeviceSnapshot } from '../../mesh/model';
 import { AppText } from '../ui/AppText';
 import { ListRow } from '../ui/ListRow';
@@ -33,10 +33,10 @@ function formatLastKnownRole({ role, lastKnownState }: DeviceSnapshot): string |
 }
 
 export function DeviceRow({ device, analysis }: DeviceRowProps): ReactElement {
-  const { snapshot, graph, diagnoses } = analysis;
+  const { graph, diagnoses, findings } = analysis;
   const openDevice = useOpenDevice();
   const status = describeStatus(device, diagnoses.get(device.deviceKey));
-  const isWeakPoint = listDeviceWeakPoints(snapshot.weakPoints, device).length > 0;
+  const isWeakPoint = listDeviceWeakPoints(findings, device).length > 0;
   const trailing =
     device.reachable && device.lqi !== null ? (
       <View style={styles.signalAndStatus}>

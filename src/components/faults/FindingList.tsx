@@ -2,7 +2,12 @@ import type { ReactElement } from 'react';
 import { formatFaultCoverage } from '../../format/formatFaultCoverage';
 import { useStartScan } from '../../hooks/useStartScan';
 import type { ScanAnalysis } from '../../mesh/diagnosis/analyzeSnapshot';
-import { countFindings, type Finding, type Findings } from '../../mesh/diagnosis/Findings';
+import {
+  countFindings,
+  type Finding,
+  type Findings,
+  getFindingKey,
+} from '../../mesh/diagnosis/Findings';
 import { EmptyState } from '../ui/EmptyState';
 import { Footnote } from '../ui/Footnote';
 import { GroupedList, type ListGroup } from '../ui/GroupedList';
@@ -27,12 +32,6 @@ function createGroups(findings: Findings): ListGroup<Finding>[] {
       items: findings.redundantWeakPoints,
     },
   ];
-}
-
-function getFindingKey(finding: Finding): string {
-  if (finding.kind !== 'weakPoint') return finding.device.deviceKey;
-  const { reason, deviceKey, peerKey } = finding.weakPoint;
-  return [reason, deviceKey, peerKey].join(':');
 }
 
 export function FindingList({ analysis }: { analysis: ScanAnalysis }): ReactElement {

@@ -13,7 +13,7 @@ import { describeWeakPoint } from './describeWeakPoint';
 
 interface WeakPointCardProps {
   finding: WeakPointFinding;
-  onPress: () => void;
+  onPress?: () => void;
 }
 
 export function WeakPointCard({ finding, onPress }: WeakPointCardProps): ReactElement {

@@ -47,3 +47,30 @@ export function countFindings(findings: Findings): number {
   const splitCount = networkProblem === 'split' ? 1 : 0;
   return splitCount + unanswered.length + weakPoints.length + faults.length + unreliable.length;
 }
+
+/** Unique within one list of `Findings`. */
+export function getFindingKey(finding: Finding): string {
+  if (finding.kind !== 'weakPoint') return finding.device.deviceKey;
+  const { reason, deviceKey, peerKey } = finding.weakPoint;
+  return [reason, deviceKey, peerKey].join(':');
+}
+
+/** A weak link belongs to both of its routers. Redundant ones are left out. */
+export function listDeviceWeakPoints(
+  { weakPoints }: Findings,
+  { deviceKey }: DeviceSnapshot,
+): WeakPointFinding[] {
+  return weakPoints.filter(
+    ({ device, peer }) => device.deviceKey === deviceKey || peer?.deviceKey === deviceKey,
+  );
+}
+
+export function hasWeakPoint(
+  findings: Findings,
+  device: DeviceSnapshot,
+  reason: WeakPoint['reason'],
+): boolean {
+  return listDeviceWeakPoints(findings, device).some(
+    ({ weakPoint }) => weakPoint.reason === reason,
+  );
+}

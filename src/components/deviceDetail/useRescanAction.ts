@@ -1,0 +1,14 @@
+import type { ComponentProps } from 'react';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useStartScan } from '../../hooks/useStartScan';
+import type { Callout } from '../ui/Callout';
+
+export type CalloutAction = ComponentProps<typeof Callout>['action'];
+
+/** A saved scan has no such action, because a new scan would not change what it shows. */
+export function useRescanAction(scanId: string | undefined): CalloutAction {
+  const isScanning = useAppStore('scan', (state) => state.isScanning);
+  const startScan = useStartScan();
+  if (scanId !== undefined) return undefined;
+  return { label: isScanning ? 'Scanning…' : 'Scan again', onPress: startScan };
+}
