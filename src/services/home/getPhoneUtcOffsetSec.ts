@@ -1,0 +1,6 @@
+import { secondsInMinute } from 'date-fns/constants';
+
+/** Positive east of Greenwich, which is the opposite sign of `getTimezoneOffset`. */
+export function getPhoneUtcOffsetSec(unixMs: number): number {
+  return 0 - new Date(unixMs).getTimezoneOffset() * secondsInMinute;
+}

@@ -1,0 +1,43 @@
+import { Cluster } from '../../matter/clusters';
+import { findIdentifyTarget, type IdentifyIndicator } from '../../matter/findIdentifyTarget';
+import { MatterStatus } from '../../matter/statusCodes';
+import { isMatterNode } from '../../mesh/readings';
+import { createNodeClient } from './createNodeClient';
+import { HomeError } from './HomeError';
+import type { HomeTransport } from './HomeTransport';
+import { limitDuration } from './limitDuration';
+
+const IDENTIFY_COMMAND_ID = 0x00;
+const IDENTIFY_TIME_FIELD = 0;
+
+/** Prefers Matter's Identify, because the home system's takes no duration and no endpoint. */
+export async function identifyAccessory(
+  transport: HomeTransport,
+  accessoryId: string,
+  durationSec: number,
+): Promise<IdentifyIndicator> {
+  const listing = limitDuration(transport.listAccessories(), 'listAccessories', accessoryId);
+  const accessory = (await listing).find(({ id }) => id === accessoryId);
+  if (!accessory) {
+    throw new HomeError('accessoryNotFound', `Accessory not found: accessoryId=${accessoryId}`);
+  }
+  const node = createNodeClient(transport, accessoryId);
+  const target = isMatterNode(accessory)
+    ? findIdentifyTarget(await node.readClusters([Cluster.descriptor, Cluster.identify]))
+    : null;
+  if (target) {
+    const { endpointId, indicator } = target;
+    await node.invokeCommand(
+      { endpointId, clusterId: Cluster.identify, commandId: IDENTIFY_COMMAND_ID },
+      { [IDENTIFY_TIME_FIELD]: { type: 'unsigned', value: durationSec } },
+    );
+    return indicator;
+  }
+  if (!accessory.supportsIdentify) {
+    throw new HomeError('refused', `Identify is not supported: accessoryId=${accessoryId}`, {
+      matterStatus: MatterStatus.unsupportedCluster,
+    });
+  }
+  await limitDuration(transport.identifyAccessory(accessoryId), 'identifyAccessory', accessoryId);
+  return 'unknown';
+}
