@@ -1,15 +1,18 @@
 import { Cluster } from '../../src/matter/clusters';
+import { MatterStatus, TIME_NOT_ACCEPTED_STATUS } from '../../src/matter/statusCodes';
 import { HomeError } from '../../src/services/home/HomeError';
 import type { HomeTransport } from '../../src/services/home/HomeTransport';
 import { ACCESSORY_TIMEOUT_MS } from '../../src/services/home/limitDuration';
 import type { Capture } from '../homes/Capture';
 import type { FakeSettingsStore } from './createFakeSettingsStore';
+import { createRefusal } from './createRefusal';
 import { FakeAccessory } from './FakeAccessory';
 import { simulateLatency } from './simulateLatency';
 
 /** A scan's first read of an accessory includes waking it. */
 const WAKE_LATENCY_MS = 700;
 const CALL_LATENCY_MS = 60;
+const WRITE_LATENCY_MS = 400;
 
 function createAccessories({ accessories }: Capture): Map<string, FakeAccessory> {
   return new Map(accessories.map((accessory) => [accessory.id, new FakeAccessory(accessory)]));
@@ -33,12 +36,13 @@ export function createFakeTransport(settings: FakeSettingsStore): HomeTransport 
     return accessory;
   }
 
-  async function sendRequest(accessoryId: string): Promise<void> {
-    await connectAccessory(accessoryId, WAKE_LATENCY_MS);
+  /** Rejects as `writeOutcome` scripts it, with `refusal` for the outcome `refused`. */
+  async function connectForWrite(accessoryId: string, refusal: HomeError): Promise<FakeAccessory> {
+    const accessory = await connectAccessory(accessoryId, WRITE_LATENCY_MS);
     const { writeOutcome } = settings.getState();
-    if (writeOutcome !== 'success') {
-      throw new HomeError(writeOutcome, `Scripted failure: writeOutcome=${writeOutcome}`);
-    }
+    if (writeOutcome === 'success') return accessory;
+    if (writeOutcome === 'refused') throw refusal;
+    throw new HomeError(writeOutcome, `Scripted failure: writeOutcome=${writeOutcome}`);
   }
 
   return {
@@ -53,9 +57,20 @@ export function createFakeTransport(settings: FakeSettingsStore): HomeTransport 
       const latencyMs = isFirstRead ? WAKE_LATENCY_MS : CALL_LATENCY_MS;
       return (await connectAccessory(accessoryId, latencyMs)).readAttributes(path);
     },
-    writeAttribute: sendRequest,
-    invokeCommand: sendRequest,
-    identifyAccessory: sendRequest,
+    writeAttribute: async (accessoryId, path, value) => {
+      const refusal = createRefusal(MatterStatus.constraintError);
+      (await connectForWrite(accessoryId, refusal)).writeAttribute(path, value);
+    },
+    invokeCommand: async (accessoryId, path, fields) => {
+      const refusal =
+        path.clusterId === Cluster.timeSynchronization
+          ? createRefusal(MatterStatus.failure, TIME_NOT_ACCEPTED_STATUS)
+          : createRefusal(MatterStatus.busy);
+      (await connectForWrite(accessoryId, refusal)).invokeCommand(path, fields);
+    },
+    identifyAccessory: async (accessoryId) => {
+      await connectForWrite(accessoryId, createRefusal(MatterStatus.busy));
+    },
     hasWifiInterface: () => Promise.resolve(settings.getState().network !== 'cellular'),
     browseBorderRouters: async (durationMs) => {
       await simulateLatency(settings, durationMs);
