@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { formatCount } from '../format/formatCount';
 import type { Scan, Snapshot } from '../mesh/model';
 import type { Services } from '../services/Services';
 import { ScanRepository, type ScanUpdate } from '../services/storage/ScanRepository';
@@ -8,6 +9,8 @@ const MAX_OPENED_SCAN_COUNT = 2;
 
 export interface SnapshotState {
   isLoaded: boolean;
+  /** Storage could not be listed, so `scans` may lack some. Calling `loadScans` again retries. */
+  hasLoadFailed: boolean;
   latest: Snapshot | null;
   /** Every stored scan, newest first. */
   scans: Scan[];
@@ -20,11 +23,23 @@ export interface SnapshotState {
   deleteScan: (scanId: string) => Promise<void>;
 }
 
+function formatSkippedScans(count: number): string {
+  return `${formatCount(count, 'saved scan')} could not be read. No other scan is affected.`;
+}
+
+function applyScanUpdate(snapshot: Snapshot, update: ScanUpdate): Snapshot {
+  return { ...snapshot, scan: { ...snapshot.scan, ...update } };
+}
+
 export function createSnapshotStore(
   { storage }: Services,
   showMessage: (message: string) => void,
 ): StoreApi<SnapshotState> {
-  const repository = new ScanRepository(storage);
+  const repository = new ScanRepository(storage, () =>
+    showMessage(
+      'The list of saved scans could not be updated. No scan was lost, but your phone may be out of space.',
+    ),
+  );
   let openedSnapshots: Snapshot[] = [];
 
   return createStore((set, get) => {
@@ -32,19 +47,25 @@ export function createSnapshotStore(
     const closeSnapshot = (scanId: string): void => {
       openedSnapshots = openedSnapshots.filter(({ scan }) => scan.id !== scanId);
     };
+    const updateLatest = (scanId: string, update: ScanUpdate): void => {
+      const { latest } = get();
+      if (latest?.scan.id === scanId) set({ latest: applyScanUpdate(latest, update) });
+    };
 
     return {
       isLoaded: false,
+      hasLoadFailed: false,
       latest: null,
       scans: [],
 
       loadScans: async () => {
         try {
           const { latest, unreadableCount, recoveredCount } = await repository.load();
-          set({ latest });
+          set({ latest: get().latest ?? latest, hasLoadFailed: false });
           if (recoveredCount > 0) showMessage('The list of saved scans was repaired.');
-          if (unreadableCount > 0) showMessage('A saved scan is damaged and was skipped.');
+          if (unreadableCount > 0) showMessage(formatSkippedScans(unreadableCount));
         } catch {
+          set({ hasLoadFailed: true });
           showMessage('Saved scans could not be opened. Restart Meshglass to try again.');
         }
         set({ isLoaded: true, scans: repository.listScans() });
@@ -55,6 +76,7 @@ export function createSnapshotStore(
         try {
           await repository.saveSnapshot(snapshot);
         } catch {
+          updateLatest(snapshot.scan.id, { savedToHistory: false });
           showMessage('Saving this scan failed. Free up space on your phone, then scan again.');
         }
         refreshScans();
@@ -72,16 +94,19 @@ export function createSnapshotStore(
       },
 
       updateScan: async (scanId, update) => {
-        await repository.updateScan(scanId, update).finally(refreshScans);
+        const { latest, scans } = get();
+        const isUnsaved = latest?.scan.id === scanId && !scans.some(({ id }) => id === scanId);
+        if (isUnsaved) await repository.saveSnapshot(applyScanUpdate(latest, update));
+        else await repository.updateScan(scanId, update);
         closeSnapshot(scanId);
-        const { latest } = get();
-        if (latest?.scan.id !== scanId) return;
-        set({ latest: { ...latest, scan: { ...latest.scan, ...update } } });
+        updateLatest(scanId, update);
+        refreshScans();
       },
 
       deleteScan: async (scanId) => {
+        await repository.deleteScan(scanId);
         closeSnapshot(scanId);
-        await repository.deleteScan(scanId).finally(refreshScans);
+        refreshScans();
       },
     };
   });

@@ -1,10 +1,11 @@
 import { orderBy, partition } from 'es-toolkit/array';
 import pLimit from 'p-limit';
 import { z } from 'zod';
-import { type Scan, scanSchema, type Snapshot, snapshotSchema } from '../../mesh/model';
+import { type Scan, scanSchema, type Snapshot } from '../../mesh/model';
 import { CorruptEntryError, createStoredValue, type StoredValue } from './createStoredValue';
 import type { KeyValueStorage } from './KeyValueStorage';
 import { getAiResultsKey, getScanKey, SCAN_KEY_PREFIX, StorageKey } from './storageKeys';
+import { storedSnapshotSchema } from './storedSnapshotSchema';
 
 const indexSchema = z.object({
   /** Newest first. */
@@ -25,17 +26,20 @@ interface LoadResult {
 }
 
 /**
- * Stores one key per scan and an index of them. A scan is written before the index, and `load`
- * reconciles the index with the keys, so an interrupted write loses no other scan.
+ * Stores one key per scan and an index of them. The scan keys are authoritative: a change rejects
+ * only if its scan key was not changed, and `load` reconciles the index with the keys.
  */
 export class ScanRepository {
   private readonly storage: KeyValueStorage;
+  private readonly onIndexError: () => void;
   private readonly storedIndex: StoredValue<ScanIndex>;
   private readonly enqueue = pLimit(1);
   private index: ScanIndex = { scans: [], skippedScanIds: [] };
 
-  constructor(storage: KeyValueStorage) {
+  /** `onIndexError` is called when a change succeeded but left the stored index out of date. */
+  constructor(storage: KeyValueStorage, onIndexError: () => void = () => undefined) {
     this.storage = storage;
+    this.onIndexError = onIndexError;
     this.storedIndex = createStoredValue(storage, StorageKey.scanIndex, indexSchema);
   }
 
@@ -47,10 +51,13 @@ export class ScanRepository {
   load(): Promise<LoadResult> {
     return this.enqueue(async () => {
       const result: LoadResult = { latest: null, ...(await this.reconcileIndex()) };
-      for (const { id } of this.index.scans) {
-        result.latest = await this.readSnapshot(id).catch(() => null);
-        if (result.latest) break;
-        result.unreadableCount += 1;
+      for (const { id, savedToHistory } of this.index.scans) {
+        // The next save deletes a scan outside History, so a stale entry must not decide that.
+        if (result.latest && savedToHistory) continue;
+        const snapshot = await this.readSnapshot(id).catch(() => null);
+        if (snapshot) this.replaceIndexEntry(snapshot.scan);
+        else result.unreadableCount += 1;
+        result.latest ??= snapshot;
       }
       return result;
     });
@@ -65,10 +72,12 @@ export class ScanRepository {
   /** Stores `snapshot` as the newest scan and removes earlier scans that are not in History. */
   saveSnapshot(snapshot: Snapshot): Promise<void> {
     return this.enqueue(async () => {
-      const [keptScans, replacedScans] = partition(this.index.scans, (scan) => scan.savedToHistory);
+      const earlierScans = this.index.scans.filter(({ id }) => id !== snapshot.scan.id);
+      const [keptScans, replacedScans] = partition(earlierScans, (scan) => scan.savedToHistory);
       await this.getStoredSnapshot(snapshot.scan.id).write(snapshot);
-      await this.writeIndex([snapshot.scan, ...keptScans]);
-      for (const { id } of replacedScans) await this.removeKeys(id);
+      this.index.scans = [snapshot.scan, ...keptScans];
+      await this.writeIndex();
+      for (const { id } of replacedScans) await this.removeKeys(id).catch(this.onIndexError);
     });
   }
 
@@ -77,19 +86,21 @@ export class ScanRepository {
       const snapshot = await this.readSnapshot(scanId);
       const scan = { ...snapshot.scan, ...update };
       await this.getStoredSnapshot(scanId).write({ ...snapshot, scan });
-      await this.writeIndex(this.index.scans.map((entry) => (entry.id === scanId ? scan : entry)));
+      this.replaceIndexEntry(scan);
+      await this.writeIndex();
     });
   }
 
   deleteScan(scanId: string): Promise<void> {
     return this.enqueue(async () => {
       await this.removeKeys(scanId);
-      await this.writeIndex(this.index.scans.filter(({ id }) => id !== scanId));
+      this.index.scans = this.index.scans.filter(({ id }) => id !== scanId);
+      await this.writeIndex();
     });
   }
 
   private getStoredSnapshot(scanId: string): StoredValue<Snapshot> {
-    return createStoredValue(this.storage, getScanKey(scanId), snapshotSchema);
+    return createStoredValue(this.storage, getScanKey(scanId), storedSnapshotSchema);
   }
 
   private async removeKeys(scanId: string): Promise<void> {
@@ -97,22 +108,26 @@ export class ScanRepository {
     await this.storage.removeItem(getScanKey(scanId));
   }
 
-  private writeIndex(scans: Scan[]): Promise<void> {
-    this.index = { ...this.index, scans };
-    return this.storedIndex.write(this.index);
+  private replaceIndexEntry(scan: Scan): void {
+    this.index.scans = this.index.scans.map((entry) => (entry.id === scan.id ? scan : entry));
+  }
+
+  private writeIndex(): Promise<void> {
+    return this.storedIndex.write(this.index).catch(this.onIndexError);
   }
 
   private async reconcileIndex(): Promise<Omit<LoadResult, 'latest'>> {
-    const storedIds = (await this.storage.getAllKeys())
-      .filter((key) => key.startsWith(SCAN_KEY_PREFIX))
-      .map((key) => key.slice(SCAN_KEY_PREFIX.length));
+    const storedIds = new Set(
+      (await this.storage.getAllKeys())
+        .filter((key) => key.startsWith(SCAN_KEY_PREFIX))
+        .map((key) => key.slice(SCAN_KEY_PREFIX.length)),
+    );
     this.index = (await this.storedIndex.read().catch(() => null)) ?? this.index;
-    const { skippedScanIds } = this.index;
-    const scans = this.index.scans.filter(({ id }) => storedIds.includes(id));
-    this.index = { scans, skippedScanIds };
+    this.index.scans = this.index.scans.filter(({ id }) => storedIds.has(id));
+    const { scans, skippedScanIds } = this.index;
 
     const knownIds = new Set([...scans.map(({ id }) => id), ...skippedScanIds]);
-    const unlistedIds = storedIds.filter((id) => !knownIds.has(id));
+    const unlistedIds = [...storedIds].filter((id) => !knownIds.has(id));
     const recoveredScans: Scan[] = [];
     for (const scanId of unlistedIds) {
       try {
@@ -122,9 +137,8 @@ export class ScanRepository {
       }
     }
     if (unlistedIds.length > 0) {
-      const sortedScans = orderBy([...recoveredScans, ...scans], ['startedAt'], ['desc']);
-      // If this write fails, the index is still right in memory and the next launch repeats it.
-      await this.writeIndex(sortedScans).catch(() => undefined);
+      this.index.scans = orderBy([...recoveredScans, ...scans], ['startedAt'], ['desc']);
+      await this.writeIndex();
     }
     return {
       recoveredCount: recoveredScans.length,
