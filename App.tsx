@@ -7,6 +7,7 @@ import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorRecovery } from './src/components/app/ErrorRecovery';
 import { MessageSnackbar } from './src/components/app/MessageSnackbar';
+import { HistoryLimitDialog } from './src/components/history/HistoryLimitDialog';
 import { ScanProblemDialog } from './src/components/scan/ScanProblemDialog';
 import { FONT_ASSETS } from './src/constants/fontAssets';
 import { createPaperTheme } from './src/constants/libraryThemes';
@@ -35,7 +36,10 @@ export function App({
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
 
   useEffect(() => {
+    // The store delivers waiting purchases as soon as `loadStores` connects to it.
+    const unsubscribe = context.stores.pro.getState().subscribeToPurchases();
     void loadStores(context.stores);
+    return unsubscribe;
   }, [context]);
 
   // The splash screen stays up until the first view is rendered.
@@ -49,6 +53,7 @@ export function App({
             <ErrorBoundary FallbackComponent={ErrorRecovery}>
               <RootNavigator sheets={sheets} />
               <ScanProblemDialog />
+              <HistoryLimitDialog />
               <MessageSnackbar />
             </ErrorBoundary>
           </PaperProvider>

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
-import { createElement } from 'react';
+import { createElement, type ReactElement, use } from 'react';
 import { Platform } from 'react-native';
 import { App } from '../App';
 import { createPhone } from '../src/services/createPhone';
@@ -8,6 +8,7 @@ import { shareJsonFile } from '../src/services/shareJsonFile';
 import { createFakeServices } from './fakes/createFakeServices';
 import { createFakeSettingsStore } from './fakes/createFakeSettingsStore';
 import { createFakeTransport } from './fakes/createFakeTransport';
+import { persistTier } from './fakes/persistTier';
 import { createScenario } from './homes/scenarios';
 import { BROWSER_SHEET_PRESENTATION } from './preview/browserSheetPresentation';
 import { DevFrame } from './preview/DevFrame';
@@ -24,6 +25,7 @@ const settings = createFakeSettingsStore({
   ...devGlobals.initialFakeSettings,
 });
 devGlobals.fakeSettingsStore = settings;
+const tierRestoration = persistTier(settings, AsyncStorage);
 
 const services = createFakeServices(settings, createFakeTransport(settings), {
   storage: AsyncStorage,
@@ -35,6 +37,9 @@ const app = createElement(App, {
   sheets: isBrowser ? BROWSER_SHEET_PRESENTATION : undefined,
 });
 
-registerRootComponent(() =>
-  devGlobals.initialFakeSettings ? app : createElement(DevFrame, { settings, app }),
-);
+function DevApp(): ReactElement {
+  use(tierRestoration);
+  return devGlobals.initialFakeSettings ? app : createElement(DevFrame, { settings, app });
+}
+
+registerRootComponent(DevApp);

@@ -6,32 +6,32 @@ const STORE_LATENCY_MS = 600;
 
 /** The `tier` setting is what the store says is owned: `pro` approves a purchase, `free` refunds. */
 export function createFakeBilling(settings: FakeSettingsStore): Billing {
-  async function connectStore(latencyMs: number): Promise<void> {
-    await simulateLatency(settings, latencyMs);
+  async function connectStore(): Promise<void> {
+    await simulateLatency(settings, STORE_LATENCY_MS);
     if (settings.getState().billingOutcome === 'storeUnreachable') {
       throw new Error('Scripted failure: billingOutcome=storeUnreachable');
     }
   }
 
-  async function isOwned(latencyMs: number): Promise<boolean> {
-    await connectStore(latencyMs);
+  async function isOwned(): Promise<boolean> {
+    await connectStore();
     return settings.getState().tier === 'pro';
   }
 
   return {
     getProduct: async () => {
-      await connectStore(STORE_LATENCY_MS);
+      await connectStore();
       return { displayPrice: '$6.99' };
     },
     buy: async () => {
-      await connectStore(STORE_LATENCY_MS);
+      await connectStore();
       const { billingOutcome } = settings.getState();
       if (billingOutcome === 'cancelled' || billingOutcome === 'pending') return billingOutcome;
       settings.setState({ tier: 'pro' });
       return 'purchased';
     },
-    restore: () => isOwned(STORE_LATENCY_MS),
-    isEntitled: () => isOwned(0),
+    restore: isOwned,
+    isEntitled: isOwned,
     onPurchase: (listener) =>
       settings.subscribe(({ tier }, previous) => {
         if (tier === 'pro' && previous.tier === 'free') listener();

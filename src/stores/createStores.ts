@@ -26,10 +26,10 @@ export function createStores(services: Services): Stores {
   const messages = createMessageStore();
   const { showMessage } = messages.getState();
   const snapshots = createSnapshotStore(services, showMessage);
-  const history = createHistoryStore(snapshots);
+  const history = createHistoryStore(snapshots, showMessage);
   const homes = createHomeStore(services);
   const nicknames = createNicknameStore(services, showMessage);
-  const pro = createProStore(services);
+  const pro = createProStore(services, { history, messages });
   const scan = createScanStore(services, { snapshots, history, homes, pro, messages });
   const ai = createAiStore(services, { snapshots, messages });
   return { messages, snapshots, history, homes, nicknames, pro, scan, ai };
@@ -41,7 +41,9 @@ export async function loadStores({ snapshots, homes, nicknames, pro, ai }: Store
     nicknames.getState().loadNicknames(),
     homes.getState().loadHomes(),
     ai.getState().loadAiSettings(),
+    pro.getState().loadEntitlement(),
   ]);
+  // The Scan button appears once the scans are loaded, and saving a scan needs the entitlement.
   await snapshots.getState().loadScans();
   await pro.getState().verifyEntitlement();
 }

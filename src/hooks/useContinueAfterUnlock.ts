@@ -1,0 +1,24 @@
+import { useEffect, useEffectEvent } from 'react';
+import type { ProFeature } from '../navigation/routes';
+import { useAppStore } from './useAppStore';
+import { useRootNavigation } from './useRootNavigation';
+import { useStartProFeature } from './useStartProFeature';
+
+/** Once Pro is unlocked, closes the current sheet and starts the feature that was asked for. */
+export function useContinueAfterUnlock(feature: ProFeature | undefined): void {
+  const navigation = useRootNavigation();
+  const proUnlocked = useAppStore('pro', (state) => state.proUnlocked);
+  const startProFeature = useStartProFeature();
+
+  const continueToFeature = useEffectEvent(async () => {
+    // iOS cannot present the share sheet during a dismissal, so it opens on top of this sheet.
+    const isExport = feature?.name === 'export';
+    if (isExport) await startProFeature(feature);
+    if (navigation.isFocused()) navigation.goBack();
+    if (feature && !isExport) await startProFeature(feature);
+  });
+
+  useEffect(() => {
+    if (proUnlocked) void continueToFeature();
+  }, [proUnlocked]);
+}

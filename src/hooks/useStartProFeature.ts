@@ -1,0 +1,27 @@
+import type { ProFeature } from '../navigation/routes';
+import { useAppStore } from './useAppStore';
+import { useExportScan } from './useExportScan';
+import { useRootNavigation } from './useRootNavigation';
+
+const NO_SCAN_MESSAGES = {
+  aiDiagnose: 'There is no scan to diagnose yet. Tap Scan first.',
+  export: 'There is no scan to export yet. Tap Scan first.',
+};
+
+/** Returns a function that starts a Pro feature. The caller has checked the entitlement. */
+export function useStartProFeature(): (feature: ProFeature) => Promise<void> {
+  const navigation = useRootNavigation();
+  const latestScanId = useAppStore('snapshots', (state) => state.latest?.scan.id);
+  const showMessage = useAppStore('messages', (state) => state.showMessage);
+  const exportScan = useExportScan();
+  return async (feature) => {
+    if (feature.name === 'history') {
+      navigation.navigate('History');
+      return;
+    }
+    const scanId = feature.scanId ?? latestScanId;
+    if (scanId === undefined) showMessage(NO_SCAN_MESSAGES[feature.name]);
+    else if (feature.name === 'export') await exportScan(scanId);
+    else navigation.navigate('AiDiagnose', { scanId: feature.scanId });
+  };
+}
