@@ -2,6 +2,7 @@ import type { AttributeMap } from '../../src/matter/attributes';
 import { DeviceTypeId } from './demoAttributes';
 
 const TUNABLE_LAMP: AttributeMap = {
+  '1/3/1': 1, // IdentifyType: light output
   '1/6/16387': 1, // StartUpOnOff
   '1/8/2': 1, // MinLevel
   '1/8/3': 254, // MaxLevel
@@ -80,4 +81,5 @@ export const DEMO_SETTINGS: Record<string, AttributeMap> = {
   'Bedroom radiator': { ...THERMOSTAT, ...createClock(12), ...TIME_ZONE_FEATURE },
   'Garage door sensor': createClock(-300),
   'Kitchen climate': UNSET_CLOCK,
+  'Sofa button': { '1/3/1': 0 }, // IdentifyType: none
 };

@@ -1,11 +1,20 @@
 import type { ReactElement } from 'react';
-import { ListSkeleton } from '../components/ui/ListSkeleton';
+import { TimeSync } from '../components/actions/time/TimeSync';
+import { MISSING_TARGET_MESSAGE, useActionTarget } from '../components/actions/useActionTarget';
+import { Callout } from '../components/ui/Callout';
 import { Sheet } from '../components/ui/Sheet';
+import { getDisplayName } from '../mesh/devices';
+import type { RootScreenProps } from '../navigation/routes';
 
-export function TimeSyncScreen(): ReactElement {
+export function TimeSyncScreen({ route }: RootScreenProps<'TimeSync'>): ReactElement {
+  const target = useActionTarget(route.params.deviceKey);
   return (
-    <Sheet title="TimeSync">
-      <ListSkeleton />
+    <Sheet title="Time sync" subtitle={target ? getDisplayName(target.device) : undefined}>
+      {target ? (
+        <TimeSync accessoryId={target.accessoryId} />
+      ) : (
+        <Callout tone="neutral" title="Accessory not found" message={MISSING_TARGET_MESSAGE} />
+      )}
     </Sheet>
   );
 }

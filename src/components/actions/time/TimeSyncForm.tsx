@@ -1,0 +1,53 @@
+import { type ReactElement, useState } from 'react';
+import { NOT_RECORDED_MESSAGE } from '../../../format/describeActionFailure';
+import { useServices } from '../../../hooks/useServices';
+import type { ClockReading } from '../../../matter/time/decodeClock';
+import { syncClock, type SyncResult } from '../../../services/actions/syncClock';
+import { AppText } from '../../ui/AppText';
+import { Button } from '../../ui/Button';
+import { ResultCallout } from '../ResultCallout';
+import { useExclusiveAction } from '../useExclusiveAction';
+import { ClockDetails } from './ClockDetails';
+import { describeSyncResult } from './describeSyncResult';
+import { DriftSummary } from './DriftSummary';
+
+interface TimeSyncFormProps {
+  accessoryId: string;
+  initialReading: ClockReading;
+}
+
+export function TimeSyncForm({ accessoryId, initialReading }: TimeSyncFormProps): ReactElement {
+  const services = useServices();
+  // A reading is outdated when the clock was set after it and could not be read again.
+  const [{ reading, isOutdated }, setClock] = useState({
+    reading: initialReading,
+    isOutdated: false,
+  });
+  const [result, setResult] = useState<SyncResult | null>(null);
+
+  const { runAction, isRunning } = useExclusiveAction(async () => {
+    setResult(null);
+    const nextResult = await syncClock(services, accessoryId, reading);
+    if (nextResult.reading) setClock({ reading: nextResult.reading, isOutdated: false });
+    else if (!nextResult.failure) setClock({ reading, isOutdated: true });
+    setResult(nextResult);
+    services.phone.playHaptic(describeSyncResult(nextResult).tone);
+  });
+
+  return (
+    <>
+      {!isOutdated && <DriftSummary driftSec={reading.driftSec} />}
+      {!isOutdated && <ClockDetails reading={reading} />}
+      {result && <ResultCallout {...describeSyncResult(result)} />}
+      {result?.isRecorded === false && (
+        <AppText variant="secondary">{NOT_RECORDED_MESSAGE}</AppText>
+      )}
+      {reading.timeZone && !result && (
+        <AppText variant="secondary">
+          Apply also sends your phone’s time zone and daylight saving dates.
+        </AppText>
+      )}
+      <Button label={isRunning ? 'Applying' : 'Apply'} isBusy={isRunning} onPress={runAction} />
+    </>
+  );
+}

@@ -1,0 +1,13 @@
+import { useEffect, useState } from 'react';
+
+const TICK_INTERVAL_MS = 1000;
+
+/** Returns the Unix time in milliseconds, and renders again each second. */
+export function useNow(): number {
+  const [nowMs, setNowMs] = useState(Date.now);
+  useEffect(() => {
+    const timer = setInterval(() => setNowMs(Date.now()), TICK_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, []);
+  return nowMs;
+}
