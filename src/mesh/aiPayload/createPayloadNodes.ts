@@ -38,7 +38,7 @@ export function createPayloadNodes(
 ): PayloadNode[] {
   const { scan, partitions, devices } = snapshot;
   const { graph, diagnoses } = analyzeSnapshot(snapshot);
-  const convertTables = createTableConverter(devices, aliases);
+  const convertTables = createTableConverter(snapshot, aliases);
 
   function describeLastKnownState(state: LastKnownState): PayloadLastKnown {
     return {

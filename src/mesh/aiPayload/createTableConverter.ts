@@ -1,6 +1,8 @@
+import { compact, groupBy } from 'es-toolkit/array';
 import { getRouterRloc16 } from '../../matter/rloc16';
 import type { NeighborEntry, RouteEntry } from '../../matter/threadTables';
-import type { DeviceSnapshot } from '../model';
+import { findTableDevice } from '../lists/findTableDevice';
+import type { DeviceSnapshot, Mesh } from '../model';
 import {
   NEIGHBOR_FIELDS,
   type PayloadNeighbor,
@@ -11,53 +13,45 @@ import {
 import type { AliasIndex } from './AliasIndex';
 import { pickKnownFields } from './pickKnownFields';
 
-type TableConverter = (device: DeviceSnapshot) => Pick<PayloadNode, 'neighbors' | 'routes'>;
-
-/** An RLOC16 is unique only within its partition. */
-function getScopedRloc16({ partitionKey }: DeviceSnapshot, rloc16: number): string {
-  return `${partitionKey ?? ''}/${rloc16}`;
-}
+type TableConverter = (owner: DeviceSnapshot) => Pick<PayloadNode, 'neighbors' | 'routes'>;
 
 /**
  * Returns a function that replaces the addresses in a device's tables with aliases. It drops the
  * device's row for itself and rows that match no device.
  */
-export function createTableConverter(
-  devices: DeviceSnapshot[],
-  aliases: AliasIndex,
-): TableConverter {
-  const aliasesByAddress = new Map<string, string>();
-  for (const device of devices) {
-    const { deviceKey, extAddress, rloc16 } = device;
-    const alias = aliases.getNodeAlias(deviceKey);
-    if (extAddress !== null) aliasesByAddress.set(extAddress, alias);
-    if (rloc16 !== null) aliasesByAddress.set(getScopedRloc16(device, rloc16), alias);
-  }
+export function createTableConverter(mesh: Mesh, aliases: AliasIndex): TableConverter {
+  const devicesByExtAddress = new Map(mesh.devices.map((device) => [device.extAddress, device]));
+  const devicesByRloc16 = groupBy(mesh.devices, ({ rloc16 }) => String(rloc16));
 
   function findPeerAlias(
-    device: DeviceSnapshot,
-    { extAddress, rloc16 }: NeighborEntry | RouteEntry,
+    owner: DeviceSnapshot,
+    entry: Pick<NeighborEntry, 'extAddress' | 'rloc16'>,
   ): string | undefined {
-    const alias = aliasesByAddress.get(extAddress ?? getScopedRloc16(device, rloc16));
-    return alias === aliases.getNodeAlias(device.deviceKey) ? undefined : alias;
+    // Searching every device for every row would take quadratic time.
+    const candidates = compact([
+      devicesByExtAddress.get(entry.extAddress),
+      ...(devicesByRloc16[entry.rloc16] ?? []),
+    ]);
+    const peer = findTableDevice({ ...mesh, devices: candidates }, owner, entry);
+    return peer && peer !== owner ? aliases.getNodeAlias(peer.deviceKey) : undefined;
   }
 
-  function convertNeighbor(device: DeviceSnapshot, entry: NeighborEntry): PayloadNeighbor[] {
-    const node = findPeerAlias(device, entry);
+  function convertNeighbor(owner: DeviceSnapshot, entry: NeighborEntry): PayloadNeighbor[] {
+    const node = findPeerAlias(owner, entry);
     return node ? [{ node, ...pickKnownFields(entry, NEIGHBOR_FIELDS) }] : [];
   }
 
-  function convertRoute(device: DeviceSnapshot, entry: RouteEntry): PayloadRoute[] {
-    const node = findPeerAlias(device, entry);
+  function convertRoute(owner: DeviceSnapshot, entry: RouteEntry): PayloadRoute[] {
+    const node = findPeerAlias(owner, entry);
     const nextHop =
       entry.nextHop === null
         ? undefined
-        : aliasesByAddress.get(getScopedRloc16(device, getRouterRloc16(entry.nextHop)));
+        : findPeerAlias(owner, { extAddress: null, rloc16: getRouterRloc16(entry.nextHop) });
     return node ? [{ node, nextHop, ...pickKnownFields(entry, ROUTE_FIELDS) }] : [];
   }
 
-  return (device) => ({
-    neighbors: device.neighbors?.flatMap((entry) => convertNeighbor(device, entry)),
-    routes: device.routeTable?.flatMap((entry) => convertRoute(device, entry)),
+  return (owner) => ({
+    neighbors: owner.neighbors?.flatMap((entry) => convertNeighbor(owner, entry)),
+    routes: owner.routeTable?.flatMap((entry) => convertRoute(owner, entry)),
   });
 }
