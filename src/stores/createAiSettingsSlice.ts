@@ -17,8 +17,9 @@ export interface SavedKey {
   lastCharacters: string;
 }
 
-export interface AiSettingsSlice extends z.infer<typeof aiSettingsSchema> {
+export interface AiSettingsSlice {
   savedKey: SavedKey | null;
+  defaultModels: Partial<Record<LlmProvider, string>>;
   loadAiSettings: () => Promise<void>;
   /** Rejects, and keeps the earlier key, if `secret` cannot be stored. */
   saveApiKey: (secret: Secret) => Promise<void>;
