@@ -5,8 +5,7 @@ import type { ActionTileProps } from './ActionTile';
 import { ActionTiles } from './ActionTiles';
 import { getDisabledReasons } from './getDisabledReasons';
 
-const NON_ACCESSORY_NOTE =
-  'Found on the network. Only paired accessories can be identified or configured.';
+const NON_ACCESSORY_NOTE = 'Only paired accessories can be identified or configured.';
 const READ_ONLY_NOTE = 'To identify or configure it, open it from the latest scan.';
 
 interface DeviceActionsProps {

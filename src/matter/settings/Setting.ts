@@ -28,6 +28,8 @@ export interface NumberControl {
   limits: Limits;
   /** Values that have a meaning other than a quantity. */
   specialOptions: SettingOption[];
+  /** Names the alternative to `specialOptions`; "Custom" by default. */
+  quantityLabel?: string;
   deadband?: Deadband;
 }
 

@@ -19,6 +19,7 @@ import type { SettingDefinition } from './SettingDefinition';
 import { DISPLAY_MODE_ATTRIBUTE_ID } from './temperatureScale';
 import {
   createCalibrationControl,
+  createKeypadLockControl,
   createSetpointControl,
   createSystemModeControl,
   ThermostatAttribute,
@@ -33,14 +34,14 @@ const Group = {
   userInterface: 'Display and buttons',
 } as const;
 
-const HOLD_TIME_HINT = 'How long it still reports presence after you leave.';
+const HOLD_TIME_HINT = 'How long it reports presence after you leave.';
 const DELAY_HINT = 'How long it waits before it reports presence.';
 
 /** Every setting that the app can change, in display order. */
 export const SETTING_DEFINITIONS: SettingDefinition[] = [
   {
     group: Group.powerCut,
-    label: 'Power-on behaviour',
+    label: 'Power-on behavior',
     clusterId: Cluster.onOff,
     attributeId: 0x4003, // StartUpOnOff
     createControl: createPowerOnControl,
@@ -54,7 +55,7 @@ export const SETTING_DEFINITIONS: SettingDefinition[] = [
   },
   {
     group: Group.powerCut,
-    label: 'Power-on colour temperature',
+    label: 'Power-on color temperature',
     hint: 'Lower is warmer.',
     clusterId: Cluster.colorControl,
     attributeId: 0x4010, // StartUpColorTemperatureMireds
@@ -196,13 +197,12 @@ export const SETTING_DEFINITIONS: SettingDefinition[] = [
     hint: 'Higher levels lock more of its buttons.',
     clusterId: Cluster.thermostatUserInterface,
     attributeId: 0x01, // KeypadLockout
-    createControl: () =>
-      createChoiceControl(['Unlocked', 'Level 1', 'Level 2', 'Level 3', 'Level 4', 'Level 5']),
+    createControl: createKeypadLockControl,
   },
   {
     group: Group.userInterface,
     label: 'Hide schedule menu',
-    hint: 'Stops the schedule from being changed on the thermostat.',
+    hint: 'Prevents schedule changes on the thermostat.',
     clusterId: Cluster.thermostatUserInterface,
     attributeId: 0x02, // ScheduleProgrammingVisibility
     createControl: () => ({ type: 'toggle' }),

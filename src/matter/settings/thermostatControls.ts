@@ -22,6 +22,7 @@ const HEATING_ONLY_SEQUENCES: unknown[] = [2, 3];
 const SETPOINT_UNITS_PER_DEADBAND_UNIT = 10;
 const TEMPERATURE_LIMITS: Limits = { minimum: -27_315, maximum: 32_767 };
 const CALIBRATION_LIMITS: Limits = { minimum: -127, maximum: 127 };
+const LOCKOUT_LIMITS: Limits = { minimum: 1, maximum: 5 };
 
 const SETPOINTS = {
   heating: {
@@ -59,6 +60,11 @@ export function createSetpointControl(
 
 export function createCalibrationControl({ temperatureScale }: ControlContext): SettingControl {
   return createNumberControl(`${temperatureScale}Offset`, CALIBRATION_LIMITS);
+}
+
+export function createKeypadLockControl(): SettingControl {
+  const control = createNumberControl('integer', LOCKOUT_LIMITS, [{ value: 0, label: 'Unlocked' }]);
+  return { ...control, quantityLabel: 'Locked' };
 }
 
 export function createSystemModeControl({ attributes }: ControlContext): SettingControl {

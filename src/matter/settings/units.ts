@@ -34,6 +34,7 @@ export const UNITS = {
     initial: 1,
     ...createLinearConversion(0.1),
   },
+  integer: { symbol: '', resolution: 1, step: 1, initial: 1, ...createLinearConversion(1) },
   ordinal: { symbol: '', resolution: 1, step: 1, initial: 1, ...createLinearConversion(1, 1) },
   celsius: {
     symbol: '°C',

@@ -1,5 +1,6 @@
 import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { formatCount } from '../../../format/formatCount';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import { AppDialog } from '../../ui/AppDialog';
@@ -32,7 +33,10 @@ export function DiscardPrompt({
 }: DiscardPromptProps): ReactElement | null {
   const navigation = useRootNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(true, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(true, ({ data }) => {
+    Keyboard.dismiss();
+    setBlockedAction(data.action);
+  });
   if (!blockedAction) return null;
 
   const text = isApplying ? APPLYING_TEXT : getDiscardText(pendingCount);

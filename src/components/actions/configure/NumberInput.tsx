@@ -29,7 +29,10 @@ export function NumberInput(props: NumberInputProps): ReactElement {
       {control.specialOptions.length > 0 && (
         <SegmentedControl
           label={`${label} options`}
-          options={[...control.specialOptions, { value: getCustomDraft(props), label: 'Custom' }]}
+          options={[
+            ...control.specialOptions,
+            { value: getCustomDraft(props), label: control.quantityLabel ?? 'Custom' },
+          ]}
           value={draft}
           onChange={onChange}
           isDisabled={isDisabled}

@@ -17,16 +17,15 @@ interface SettingFieldProps {
   form: SettingsFormState;
 }
 
-function getHelperText({ control, hint }: Setting, draft: Draft): string {
-  const isQuantity = control.type === 'number' && !isSpecialValue(control, draft);
-  return [isQuantity && `${formatRange(control)}.`, hint].filter(Boolean).join(' ');
+function getRangeText({ control }: Setting, draft: Draft): string | null {
+  return control.type === 'number' && !isSpecialValue(control, draft) ? formatRange(control) : null;
 }
 
 export function SettingField({ setting, form }: SettingFieldProps): ReactElement {
-  const { attribute, control, endpointLabel } = setting;
+  const { attribute, control, endpointLabel, hint } = setting;
   const draft = getDraft(setting, form.drafts);
   const status = describeFieldStatus(setting, form);
-  const helperText = status?.message ?? getHelperText(setting, draft);
+  const helperText = status?.message ?? getRangeText(setting, draft);
   const messageTone = status?.type === 'notKept' ? 'warning' : 'error';
   const inputProps = {
     label: endpointLabel ? `${setting.label}, ${endpointLabel}` : setting.label,
@@ -44,6 +43,11 @@ export function SettingField({ setting, form }: SettingFieldProps): ReactElement
         </View>
         {control.type === 'toggle' && <ToggleInput {...inputProps} isOn={draft === 1} />}
       </View>
+      {hint ? (
+        <AppText variant="secondary" style={styles.hint}>
+          {hint}
+        </AppText>
+      ) : null}
       {control.type === 'choice' && (
         <SegmentedControl {...inputProps} options={control.options} value={draft} />
       )}
@@ -83,4 +87,5 @@ const styles = StyleSheet.create({
   },
   // As tall as a pill, so that the control stays put when one appears.
   label: { flexShrink: 1, paddingVertical: 1 },
+  hint: { marginTop: -8 },
 });

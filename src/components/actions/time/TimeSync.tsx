@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 import { describeActionFailure } from '../../../format/describeActionFailure';
 import { useServices } from '../../../hooks/useServices';
 import { Button } from '../../ui/Button';
-import { ListSkeleton } from '../../ui/ListSkeleton';
 import { ResultCallout } from '../ResultCallout';
 import { useAccessoryRead } from '../useAccessoryRead';
+import { ClockSkeleton } from './ClockSkeleton';
 import { TimeSyncForm } from './TimeSyncForm';
 
 /** Reads an accessory's clock and offers to set it. */
 export function TimeSync({ accessoryId }: { accessoryId: string }): ReactElement {
   const read = useAccessoryRead(useServices().homeGateway.readTime, accessoryId);
-  if (read.status === 'loading') return <ListSkeleton rowCount={4} />;
+  if (read.status === 'loading') return <ClockSkeleton />;
   if (read.status === 'failed') {
     const message = describeActionFailure(read.failure);
     return (

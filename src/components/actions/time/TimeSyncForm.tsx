@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { NOT_RECORDED_MESSAGE } from '../../../format/describeActionFailure';
+import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import { useServices } from '../../../hooks/useServices';
 import type { ClockReading } from '../../../matter/time/decodeClock';
 import { syncClock, type SyncResult } from '../../../services/actions/syncClock';
@@ -18,6 +19,7 @@ interface TimeSyncFormProps {
 
 export function TimeSyncForm({ accessoryId, initialReading }: TimeSyncFormProps): ReactElement {
   const services = useServices();
+  const navigation = useRootNavigation();
   // A reading is outdated when the clock was set after it and could not be read again.
   const [{ reading, isOutdated }, setClock] = useState({
     reading: initialReading,
@@ -34,11 +36,12 @@ export function TimeSyncForm({ accessoryId, initialReading }: TimeSyncFormProps)
     services.phone.playHaptic(describeSyncResult(nextResult).tone);
   });
 
+  const description = result && describeSyncResult(result);
   return (
     <>
       {!isOutdated && <DriftSummary driftSec={reading.driftSec} />}
       {!isOutdated && <ClockDetails reading={reading} />}
-      {result && <ResultCallout {...describeSyncResult(result)} />}
+      {description && <ResultCallout {...description} />}
       {result?.isRecorded === false && (
         <AppText variant="secondary">{NOT_RECORDED_MESSAGE}</AppText>
       )}
@@ -47,7 +50,11 @@ export function TimeSyncForm({ accessoryId, initialReading }: TimeSyncFormProps)
           Apply also sends your phone’s time zone and daylight saving dates.
         </AppText>
       )}
-      <Button label={isRunning ? 'Applying' : 'Apply'} isBusy={isRunning} onPress={runAction} />
+      {description?.tone === 'success' ? (
+        <Button label="Done" onPress={() => navigation.goBack()} />
+      ) : (
+        <Button label="Apply" isBusy={isRunning} onPress={runAction} />
+      )}
     </>
   );
 }
