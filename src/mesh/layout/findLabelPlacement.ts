@@ -1,0 +1,109 @@
+import { minBy } from 'es-toolkit/array';
+import { getDisplayName, isRouter } from '../devices';
+import { type Box, createBox, type Point } from './geometry';
+import type { LabelPlacement, LabelText, LayoutNode } from './GraphLayout';
+import { getOuterRadius, isMajorDevice } from './nodeMetrics';
+import type { ObstacleIndex } from './ObstacleIndex';
+import { wrapLabelText } from './wrapLabelText';
+
+export const LABEL_GAP = 3;
+const MIN_FONT_SIZE = 11;
+const LARGE_FONT_SIZE = 12;
+const MIN_LARGE_FONT_NODE_RADIUS = 16;
+
+/** In order of preference: below, above, the sides, the corners. */
+const DIRECTIONS: Point[] = [
+  { x: 0, y: 1 },
+  { x: 0, y: -1 },
+  { x: 1, y: 0 },
+  { x: -1, y: 0 },
+  { x: 1, y: 1 },
+  { x: -1, y: 1 },
+  { x: 1, y: -1 },
+  { x: -1, y: -1 },
+];
+
+const COST_PER_DIRECTION = 0.03;
+
+interface LabelFormat {
+  maxWidth: number;
+  /** The distance kept from other nodes and labels, so that it is clear whose label it is. */
+  clearance: number;
+}
+
+const DEFAULT_MAX_WIDTH = 98;
+const CHILD_FORMATS: LabelFormat[] = [{ maxWidth: 84, clearance: 7 }];
+const ROUTER_FORMATS: LabelFormat[] = [{ maxWidth: DEFAULT_MAX_WIDTH, clearance: 5 }];
+
+/** A label that must be shown gives up clearance, and then part of its text. */
+const REQUIRED_FORMATS: LabelFormat[] = [
+  ...ROUTER_FORMATS,
+  { maxWidth: 76, clearance: 2 },
+  { maxWidth: 56, clearance: 1 },
+  { maxWidth: 40, clearance: 0 },
+];
+
+interface PlacementOptions {
+  isRequired: boolean;
+  /** The direction that the node's children will take, in radians. */
+  avoidedAngle?: number;
+}
+
+/** Lower numbers are labelled first. */
+export function getLabelRank({ device, isWeakPoint }: LayoutNode): number {
+  const { role, isBorderRouter, nickname } = device;
+  return [
+    role === 'leader',
+    isWeakPoint,
+    isBorderRouter,
+    isRouter(device),
+    nickname !== null,
+    true,
+  ].indexOf(true);
+}
+
+export function createLabelText(node: LayoutNode, maxWidth = DEFAULT_MAX_WIDTH): LabelText {
+  const fontSize = node.radius >= MIN_LARGE_FONT_NODE_RADIUS ? LARGE_FONT_SIZE : MIN_FONT_SIZE;
+  return wrapLabelText(getDisplayName(node.device), fontSize, maxWidth);
+}
+
+export function getLabelBox(node: LayoutNode, { text, direction }: LabelPlacement): Box {
+  const offset = getOuterRadius(node) + LABEL_GAP;
+  // A corner label starts just beside the node's center line, where it clears a vertical link.
+  const offsetX = direction.y === 0 ? offset : 2 * LABEL_GAP;
+  const x = node.x + direction.x * (offsetX + text.width / 2) - text.width / 2;
+  const y = node.y + direction.y * (offset + text.height / 2) - text.height / 2;
+  return createBox({ x, y }, text);
+}
+
+/** From 0 for the direction opposite `angle` to 1 for the same direction. */
+function getAlignment(direction: Point, angle: number | undefined): number {
+  if (angle === undefined) return 0;
+  return ((1 + Math.cos(Math.atan2(direction.y, direction.x) - angle)) / 2) ** 2;
+}
+
+/** Finds the free side of `node` that covers the fewest links. A child's label covers none. */
+export function findLabelPlacement(
+  node: LayoutNode,
+  obstacles: ObstacleIndex,
+  { isRequired, avoidedAngle }: PlacementOptions,
+): LabelPlacement | undefined {
+  const isMajor = isMajorDevice(node.device);
+  const optionalFormats = isMajor ? ROUTER_FORMATS : CHILD_FORMATS;
+  const mayCoverLinks = isRequired || isMajor || node.isWeakPoint;
+  for (const { maxWidth, clearance } of isRequired ? REQUIRED_FORMATS : optionalFormats) {
+    const text = createLabelText(node, maxWidth);
+    const candidates = DIRECTIONS.flatMap((direction, index) => {
+      const box = getLabelBox(node, { text, direction });
+      if (!obstacles.isFree(box) || !obstacles.hasClearance(box, clearance, node)) return [];
+      const crossingCount = obstacles.countCrossings(box);
+      if (crossingCount > 0 && !mayCoverLinks) return [];
+      const cost =
+        crossingCount + getAlignment(direction, avoidedAngle) + index * COST_PER_DIRECTION;
+      return { direction, cost };
+    });
+    const best = minBy(candidates, ({ cost }) => cost);
+    if (best) return { text, direction: best.direction };
+  }
+  return undefined;
+}

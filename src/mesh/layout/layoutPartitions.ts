@@ -1,0 +1,89 @@
+import { hierarchy, treemap, treemapBinary } from 'd3-hierarchy';
+import { sumBy } from 'es-toolkit/math';
+import type { Partition } from '../model';
+import { type Box, getBoxArea, getBoxSize } from './geometry';
+import type { LayoutGroup } from './GraphLayout';
+import { layoutPartition, type PartitionContent, type RouterFamily } from './layoutPartition';
+import { getClusterRadius, getGroupContentBox, MAX_NODE_SCALE } from './nodeMetrics';
+
+export const GROUP_GAP = 6;
+
+/** The share of the view that nodes and required labels take up at the first attempt. */
+const FILL_FRACTION = 0.46;
+const LABEL_AREA = 1500;
+
+/** Added to each partition's weight, so that a lone router still gets room for its title and label. */
+const BASE_WEIGHT_FRACTION = 0.45;
+
+const SHRINK_FACTOR = 0.85;
+const MAX_ATTEMPT_COUNT = 24;
+
+/** After this many attempts, a required label that still has no room is left out. */
+const LABEL_ATTEMPT_COUNT = 4;
+
+export interface PartitionGroup extends PartitionContent {
+  partition: Partition;
+}
+
+interface Tile {
+  group?: PartitionGroup;
+  children?: Tile[];
+}
+
+function getClusterArea(families: RouterFamily[]): number {
+  return sumBy(families, ({ children }) => Math.PI * getClusterRadius(children.length) ** 2);
+}
+
+function tileGroups(groups: PartitionGroup[], region: Box): (PartitionGroup & LayoutGroup)[] {
+  const baseWeight =
+    BASE_WEIGHT_FRACTION * sumBy(groups, ({ families }) => getClusterArea(families));
+  const root = hierarchy<Tile>({ children: groups.map((group) => ({ group })) }).sum(({ group }) =>
+    group ? baseWeight + getClusterArea(group.families) : 0,
+  );
+  const { width, height } = getBoxSize(region);
+  // Tiling a region of half the width favors wide tiles, in which titles and labels fit.
+  const tiles = treemap<Tile>()
+    .tile(treemapBinary)
+    .size([(width + GROUP_GAP) / 2, height + GROUP_GAP])(root);
+  return tiles.leaves().flatMap(({ data: { group }, x0, y0, x1, y1 }) => {
+    const box = {
+      minX: region.minX + 2 * x0,
+      minY: region.minY + y0,
+      maxX: region.minX + 2 * x1 - GROUP_GAP,
+      maxY: region.minY + y1 - GROUP_GAP,
+    };
+    return group ? { ...group, box } : [];
+  });
+}
+
+function estimateNodeScale(families: RouterFamily[], view: Box): number {
+  const filledArea = FILL_FRACTION * getBoxArea(view);
+  const labelArea = LABEL_AREA * families.filter(({ isLabelRequired }) => isLabelRequired).length;
+  const nodeArea = Math.max(filledArea - labelArea, filledArea / 2);
+  return Math.min(Math.sqrt(nodeArea / getClusterArea(families)), MAX_NODE_SCALE);
+}
+
+/**
+ * Gives each partition a tile of `region`, and shrinks the nodes of all of them until they fit.
+ * The first size depends on `view`, so that the row below `region` does not reduce it.
+ */
+export function layoutPartitions(
+  groups: PartitionGroup[],
+  region: Box,
+  view: Box,
+): { groups: LayoutGroup[]; nodeScale: number } {
+  const tiles = tileGroups(groups, region);
+  const families = groups.flatMap((group) => group.families);
+  let nodeScale = estimateNodeScale(families, view);
+  for (let attempt = 1; attempt <= MAX_ATTEMPT_COUNT; attempt++) {
+    const doNodesFit = tiles.every((tile) =>
+      layoutPartition(tile, getGroupContentBox(tile.box), nodeScale),
+    );
+    const doLabelsFit = families.every(
+      ({ router, isLabelRequired }) => !isLabelRequired || router.reservedLabel !== undefined,
+    );
+    if (doNodesFit && (doLabelsFit || attempt >= LABEL_ATTEMPT_COUNT)) break;
+    nodeScale *= SHRINK_FACTOR;
+  }
+  return { groups: tiles.map(({ partition, box }) => ({ partition, box })), nodeScale };
+}
