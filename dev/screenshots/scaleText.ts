@@ -15,7 +15,8 @@ export async function scaleText(page: Page, fontScale: number): Promise<void> {
       );
       for (const element of elements) {
         const style = getComputedStyle(element);
-        const isInBar = element.closest('[role="banner"], [role="toolbar"]') !== null;
+        const isInBar =
+          element.closest('[role="banner"], [role="toolbar"], [role="region"]') !== null;
         const factor = isInBar ? Math.min(scale, maxBarScale) : scale;
         for (const property of ['fontSize', 'lineHeight'] as const) {
           element.dataset[property] ??= style[property];

@@ -22,6 +22,7 @@ const LIGHT_COLORS = {
   outline: '#8797A1',
   leaderBadge: '#F5B82E',
   onLeaderBadge: '#4A3200',
+  labelBackground: '#F1F4F5D9',
   scrim: '#0A161CA0',
 };
 
@@ -37,6 +38,7 @@ const DARK_COLORS: typeof LIGHT_COLORS = {
   secondaryText: '#9AABB5',
   divider: '#27353D',
   outline: '#5F727D',
+  labelBackground: '#0C1418D9',
   scrim: '#000000B0',
 };
 

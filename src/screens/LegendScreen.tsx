@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { ListSkeleton } from '../components/ui/ListSkeleton';
+import { GraphLegend } from '../components/graph/GraphLegend';
 import { Sheet } from '../components/ui/Sheet';
 
 export function LegendScreen(): ReactElement {
   return (
-    <Sheet title="Legend">
-      <ListSkeleton />
+    <Sheet title="Reading the graph">
+      <GraphLegend />
     </Sheet>
   );
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { readSimulatedCapture } from '../../dev/replay/readCaptureFile';
 import { pressScan, renderApp } from '../support/renderApp';
 
@@ -8,6 +8,9 @@ test('acceptance check 1: a first scan completes and draws 5 nodes with one lead
   await pressScan();
 
   expect(screen.getByText('Scan complete · 5 accessories')).toBeVisible();
+  const graph = within(screen.getByLabelText('Mesh graph'));
+  expect(graph.getAllByRole('button')).toHaveLength(5);
+  expect(graph.getAllByTestId('leader-badge')).toHaveLength(1);
 });
 
 test('acceptance check 2: without Wi-Fi the scan is blocked and no scan is stored', async () => {

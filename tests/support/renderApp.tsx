@@ -6,9 +6,12 @@ import { createFakeTransport } from '../../dev/fakes/createFakeTransport';
 import { createMemoryStorage } from '../../dev/fakes/createMemoryStorage';
 import { createDemoHome } from '../../dev/homes/createDemoHome';
 
-/** Runs pending promises, and the timers that are due within `durationMs`. */
-export function advanceTime(durationMs = 50) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+/** Runs pending promises and the timers due within `durationMs`, then gives any graph its size. */
+export async function advanceTime(durationMs = 50) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+  for (const viewport of screen.queryAllByTestId('graph-viewport')) {
+    fireEvent(viewport, 'layout', { nativeEvent: { layout: { width: 390, height: 580 } } });
+  }
 }
 
 function createTestPhone() {
@@ -82,6 +85,8 @@ export async function openMenuItem(name) {
 }
 
 /** A graph node's accessible name is its device's name, a comma, and its role. */
-export function pressGraphNode(deviceName) {
-  return pressControl(new RegExp(`^${deviceName},`));
+export async function pressGraphNode(deviceName) {
+  const node = screen.getByRole('button', { name: new RegExp(`^${deviceName},`) });
+  fireEvent(node, 'accessibilityAction', { nativeEvent: { actionName: 'activate' } });
+  await advanceTime();
 }

@@ -1,11 +1,16 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { formatRole } from '../../format/formatRole';
+import { type ReactElement, useCallback, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
-import { getDisplayName } from '../../mesh/devices';
+import { isPossibleThreadAccessory } from '../../mesh/devices';
 import type { ScanAnalysis } from '../../mesh/diagnosis/analyzeSnapshot';
-import { AppText } from '../ui/AppText';
-import { Touchable } from '../ui/Touchable';
+import { findLikelyPath } from '../../mesh/diagnosis/likelyPaths';
+import { SummaryCard } from '../summary/SummaryCard';
+import { DotGrid } from './DotGrid';
+import { GraphCanvas } from './GraphCanvas';
+import { createHighlight } from './Highlight';
+import { NoMeshState } from './NoMeshState';
+import { PathBar } from './PathBar';
 
 interface MeshOverviewProps {
   analysis: ScanAnalysis;
@@ -17,19 +22,48 @@ interface MeshOverviewProps {
   isDimmed?: boolean;
 }
 
-export function MeshOverview({ analysis, scanId }: MeshOverviewProps): ReactElement {
+/** A scan's summary card above its graph. */
+export function MeshOverview(props: MeshOverviewProps): ReactElement {
+  const { analysis, scanId, highlightKey, onClearHighlight, isDimmed = false } = props;
+  const { snapshot, graph, uplinks } = analysis;
   const navigation = useRootNavigation();
+  const [size, handleLayout] = useMeasuredSize();
+  const openDevice = useCallback(
+    (deviceKey: string) => navigation.navigate('Device', { deviceKey, scanId }),
+    [navigation, scanId],
+  );
+  const selection = useMemo(() => {
+    const device = graph.findDevice(highlightKey);
+    if (!device) return undefined;
+    const path = findLikelyPath(graph, uplinks, device);
+    return { path, highlight: createHighlight(device.deviceKey, path.hops) };
+  }, [graph, uplinks, highlightKey]);
+
+  if (!graph.devices.some((device) => isPossibleThreadAccessory(device) && device.reachable)) {
+    return <NoMeshState snapshot={snapshot} />;
+  }
   return (
-    <View style={{ flexDirection: 'row', flexWrap: 'wrap' }}>
-      {analysis.graph.devices.map((device) => (
-        <Touchable
-          key={device.deviceKey}
-          aria-label={`${getDisplayName(device)}, ${formatRole(device)}`}
-          onPress={() => navigation.navigate('Device', { deviceKey: device.deviceKey, scanId })}
-        >
-          <AppText variant="caption">{getDisplayName(device)}</AppText>
-        </Touchable>
-      ))}
+    <View style={styles.fill}>
+      <SummaryCard analysis={analysis} scanId={scanId} />
+      <View testID="graph-viewport" style={styles.fill} onLayout={handleLayout}>
+        {size && <DotGrid size={size} />}
+        {size && (
+          <GraphCanvas
+            // A new scan or path starts from the fitted view.
+            key={`${snapshot.scan.id} ${highlightKey ?? ''}`}
+            analysis={analysis}
+            size={size}
+            highlight={selection?.highlight}
+            isDimmed={isDimmed}
+            onOpenDevice={openDevice}
+          />
+        )}
+        {selection && <PathBar path={selection.path} onClose={onClearHighlight} />}
+      </View>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});
