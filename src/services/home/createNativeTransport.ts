@@ -1,6 +1,8 @@
 import { requireNativeModule } from 'expo';
 import type { HomeTransport } from './HomeTransport';
+import { createModuleTransport } from './native/createModuleTransport';
+import type { HomeGatewayModule } from './native/HomeGatewayModule';
 
 export function createNativeTransport(): HomeTransport {
-  return requireNativeModule<HomeTransport>('HomeGateway');
+  return createModuleTransport(requireNativeModule<HomeGatewayModule>('HomeGateway'));
 }
