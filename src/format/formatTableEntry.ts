@@ -30,7 +30,7 @@ export function formatNeighbor({ relation, entry }: Neighbor): string {
 export function formatRoute(route: Route): string {
   switch (route.kind) {
     case 'parent':
-      return 'Its parent';
+      return 'Direct link to its parent';
     case 'throughParent':
       return 'Through its parent';
     case 'direct':

@@ -11,9 +11,9 @@ export function listNicknameKeys(device: DeviceSnapshot): string[] {
   return [extAddress, device.accessoryId].filter((key) => key !== null);
 }
 
-/** Trims the text and collapses inner whitespace, including pasted line breaks. */
+/** Trims the text and collapses inner whitespace, including pasted line breaks and zero-width spaces. */
 export function normalizeNickname(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
+  return text.replace(/[\s\u200b]+/g, ' ').trim();
 }
 
 /** Counts code points, so that an emoji is one character and not two. */

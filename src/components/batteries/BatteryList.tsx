@@ -16,6 +16,12 @@ const FILTER_OPTIONS: { value: BatteryFilter; label: string }[] = [
   { value: 'unknown', label: 'Unknown' },
 ];
 
+const TITLES_BY_FILTER: Record<BatteryFilter, string> = {
+  all: 'Lowest first',
+  low: 'Replace or charge soon',
+  unknown: 'No level reported',
+};
+
 export function BatteryList({ devices }: { devices: DeviceSnapshot[] }): ReactElement {
   const startScan = useStartScan();
   const [filter, setFilter] = useState<BatteryFilter>('all');
@@ -32,7 +38,7 @@ export function BatteryList({ devices }: { devices: DeviceSnapshot[] }): ReactEl
       </ListToolbar>
       {items.length > 0 ? (
         <GroupedList
-          groups={[{ key: 'batteries', items }]}
+          groups={[{ key: filter, title: TITLES_BY_FILTER[filter], items }]}
           getItemKey={({ deviceKey }) => deviceKey}
           renderItem={(device) => <BatteryRow device={device} />}
           scrollResetKey={filter}

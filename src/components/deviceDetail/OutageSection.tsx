@@ -47,7 +47,7 @@ export function OutageSection({
   return (
     <Section title="If this router goes offline" footnote={caveats.filter(Boolean).join(' ')}>
       {renderList('Would need a new parent', children)}
-      {disconnectedDevices && renderList('Left with no known path', disconnectedDevices)}
+      {disconnectedDevices && renderList('Others left with no known path', disconnectedDevices)}
     </Section>
   );
 }

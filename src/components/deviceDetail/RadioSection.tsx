@@ -19,7 +19,12 @@ export function RadioSection({ device, analysis }: DeviceSectionProps): ReactEle
   if (device.connection === 'wifi') {
     return (
       <Section title="Radio">
-        <AttributeRow {...rssiProps} label="Wi-Fi signal (RSSI)" value={device.wifiRssi} />
+        <AttributeRow
+          {...rssiProps}
+          label="Wi-Fi signal (RSSI)"
+          value={device.wifiRssi}
+          explanation={GLOSSARY.wifiRssi}
+        />
       </Section>
     );
   }

@@ -24,7 +24,7 @@ function describeNonAccessory(device: DeviceSnapshot): DataSourceNote {
   return {
     title: 'Known only from its neighbors',
     message:
-      'Your accessories hear it, but it matches none that answered. It may belong to another app, or be an accessory that did not give its address.',
+      'Your accessories list it in the mesh. It may belong to another app, or be an accessory that did not answer.',
   };
 }
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { getDeviceIcon } from '../../constants/icons';
 import type { Tone } from '../../constants/theme';
 import { describeStatus } from '../../format/describeStatus';
@@ -37,30 +36,26 @@ export function DeviceRow({ device, analysis }: DeviceRowProps): ReactElement {
   const openDevice = useOpenDevice();
   const status = describeStatus(device, diagnoses.get(device.deviceKey));
   const isWeakPoint = listDeviceWeakPoints(findings, device).length > 0;
-  const trailing =
-    device.reachable && device.lqi !== null ? (
-      <View style={styles.signalAndStatus}>
-        <SignalReading quality={device.lqi} rssi={device.rssi} />
-        <AppText variant="caption" tone={status.tone}>
-          {status.label}
-        </AppText>
-      </View>
-    ) : (
-      <StatusPill {...status} />
-    );
+  const trailingProps =
+    device.reachable && device.lqi !== null
+      ? {
+          trailing: <SignalReading quality={device.lqi} rssi={device.rssi} />,
+          subtitleTrailing: (
+            <AppText variant="caption" tone={status.tone}>
+              {status.label}
+            </AppText>
+          ),
+        }
+      : { trailing: <StatusPill {...status} /> };
   return (
     <ListRow
-      icon={getDeviceIcon(device)}
+      icon={device.role === 'leader' ? 'crown' : getDeviceIcon(device)}
       iconTone={getIconTone(device, isWeakPoint)}
       title={getDisplayName(device)}
       subtitle={joinDetails([device.room, formatRoleOrConnection(device, graph)])}
       note={isWeakPoint ? 'Possible weak point' : formatLastKnownRole(device)}
-      trailing={trailing}
+      {...trailingProps}
       onPress={() => openDevice(device)}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  signalAndStatus: { alignItems: 'flex-end', gap: 2 },
-});

@@ -17,27 +17,42 @@ interface ListRowProps {
   iconTone?: Tone | 'leader';
   /** Moves under the text when the row is too narrow for both. */
   trailing?: ReactNode;
+  /** Ends the subtitle's line. `trailing` then ends the title's line instead of spanning both. */
+  subtitleTrailing?: ReactElement;
   /** Makes the row a button with a chevron. */
   onPress?: () => void;
 }
 
+function Line({ children, trailing }: { children: ReactNode; trailing: ReactNode }): ReactElement {
+  return (
+    <View style={styles.line}>
+      <View style={styles.text}>{children}</View>
+      {trailing}
+    </View>
+  );
+}
+
 export function ListRow(props: ListRowProps): ReactElement {
-  const { title, subtitle, note, icon, iconTone, trailing, onPress } = props;
+  const { title, subtitle, note, icon, iconTone, trailing, subtitleTrailing, onPress } = props;
   const { colors } = useTheme();
+  const titleText = <AppText variant="bodyStrong">{title}</AppText>;
+  const subtitleText = subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null;
   const content = (
     <>
       {icon && <IconBadge icon={icon} tone={iconTone} />}
       <View style={styles.body}>
-        <View style={styles.text}>
-          <AppText variant="bodyStrong">{title}</AppText>
-          {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
-        </View>
-        {trailing}
-        {note ? (
-          <AppText variant="secondary" style={styles.note}>
-            {note}
-          </AppText>
-        ) : null}
+        {subtitleTrailing ? (
+          <>
+            <Line trailing={trailing}>{titleText}</Line>
+            <Line trailing={subtitleTrailing}>{subtitleText}</Line>
+          </>
+        ) : (
+          <Line trailing={trailing}>
+            {titleText}
+            {subtitleText}
+          </Line>
+        )}
+        {note ? <AppText variant="secondary">{note}</AppText> : null}
       </View>
     </>
   );
@@ -67,8 +82,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 11,
   },
-  body: {
-    flex: 1,
+  body: { flex: 1 },
+  line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
@@ -76,6 +91,5 @@ const styles = StyleSheet.create({
     rowGap: 4,
   },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: '52%' },
-  note: { width: '100%' },
   chevron: { marginLeft: -8, marginRight: -4 },
 });

@@ -8,5 +8,10 @@ export function ListToolbar({ children }: { children: ReactNode }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  toolbar: { ...CONTENT_COLUMN_STYLE, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 12 },
+  toolbar: {
+    ...CONTENT_COLUMN_STYLE,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: 12,
+    paddingBottom: 4,
+  },
 });

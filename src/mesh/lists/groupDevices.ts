@@ -16,9 +16,12 @@ const CATEGORY_ORDER: DeviceCategory[] = [
   'nonAccessory',
 ];
 
-/** Returns the non-empty groups. Each has its border routers first and is otherwise by name. */
+/** Returns the non-empty groups, each by name after its unanswered devices and border routers. */
 export function groupDevices(devices: DeviceSnapshot[]): DeviceGroup[] {
-  const sortedDevices = sortBy(sortByName(devices), [({ isBorderRouter }) => !isBorderRouter]);
+  const sortedDevices = sortBy(sortByName(devices), [
+    'reachable',
+    ({ isBorderRouter }) => !isBorderRouter,
+  ]);
   return CATEGORY_ORDER.map((category) => ({
     category,
     devices: sortedDevices.filter((device) => device.category === category),

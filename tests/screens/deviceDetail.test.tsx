@@ -1,0 +1,250 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { mergeCaptures } from '../../dev/homes/Capture';
+import { createCapture } from '../../dev/homes/createCapture';
+import { readSimulatedCapture } from '../../dev/replay/readCaptureFile';
+import { Cluster } from '../../src/matter/clusters';
+import { HomeError } from '../../src/services/home/HomeError';
+import {
+  advanceTime,
+  openTab,
+  pressControl,
+  pressScan,
+  renderApp,
+  renderScannedApp,
+} from '../support/renderApp';
+
+function createHome({ sensor = {}, linkQuality = 3, extraNodes = [] } = {}) {
+  return createCapture({
+    nodes: [
+      { name: 'Hub', rloc16: 0x3800, type: 'borderRouter' },
+      { name: 'Plug', room: 'Garage', rloc16: 0x0000 },
+      { name: 'Sensor', room: 'Shed', rloc16: 0x0001, ...sensor },
+      ...extraNodes,
+    ],
+    routerLinks: [[0x3800, 0x0000, linkQuality]],
+  });
+}
+
+function addAccessory(fields) {
+  const accessories = [{ id: 'other', name: 'Other', status: 'ok', attributes: {}, ...fields }];
+  return mergeCaptures(createHome(), { accessories, borderRouters: [] });
+}
+
+async function openDevice(name) {
+  await openTab('Devices');
+  await pressControl(name);
+}
+
+async function renderDevice(name, capture = createHome()) {
+  const app = await renderScannedApp({ capture });
+  await openDevice(name);
+  return app;
+}
+
+function getRow(name) {
+  return screen.getByRole('button', { name });
+}
+
+async function saveNickname(text) {
+  await pressControl('Nickname');
+  fireEvent.changeText(screen.getByDisplayValue(''), text);
+  await pressControl('Save');
+}
+
+test('the header shows the room, role, an RLOC16 of 0, reachability and read time', async () => {
+  await renderDevice('Plug');
+
+  expect(screen.getByText('Garage · Router · 0x0000')).toBeVisible();
+  expect(screen.getByText('Online')).toBeVisible();
+  expect(screen.getByText(/^Read at \d/)).toBeVisible();
+});
+
+test('a value of 0 reads differently from an absent one', async () => {
+  await renderDevice('Sensor', createHome({ sensor: { attributes: { '0/51/2': 0 } } }));
+
+  expect(getRow('Uptime')).toHaveTextContent(/0 s$/);
+  expect(getRow('Reboot count')).toHaveTextContent(/Not supported$/);
+  expect(screen.getByText('Does not report faults')).toBeVisible();
+});
+
+test('a partly read device keeps what arrived and shows the rest as no response', async () => {
+  const { transport } = await renderApp({ capture: createHome() });
+  const { readAttributes } = transport;
+  transport.readAttributes = (accessoryId, path) =>
+    path.clusterId === Cluster.threadDiagnostics
+      ? readAttributes(accessoryId, path)
+      : Promise.reject(new HomeError('timeout', `Scripted timeout: clusterId=${path.clusterId}`));
+  await pressScan();
+
+  await openDevice('Plug');
+
+  expect(screen.getByText('Partly read')).toBeVisible();
+  expect(getRow('Link quality (LQI)')).toHaveTextContent(/3 of 3$/);
+  expect(getRow('Uptime')).toHaveTextContent(/No response$/);
+});
+
+test('a tap on a term explains it', async () => {
+  await renderDevice('Sensor');
+
+  await pressControl('RLOC16');
+
+  expect(screen.getByText(/^Its short address in the mesh/)).toBeVisible();
+});
+
+test('a weak hop is explained, and its action opens the router at the hop', async () => {
+  await renderDevice('Sensor', createHome({ linkQuality: 1 }));
+  expect(screen.getByText(/^Plug barely reaches Hub/)).toBeVisible();
+
+  await pressControl('Open Plug');
+
+  expect(screen.getByRole('heading', { name: 'Plug' })).toBeVisible();
+});
+
+test('"Show on graph" returns to the Graph tab', async () => {
+  await renderDevice('Sensor');
+
+  await pressControl('Show on graph');
+
+  expect(screen.getByLabelText('Graph')).toBeSelected();
+});
+
+test('a long neighbor list starts collapsed, and its rows open the named device', async () => {
+  const extraNodes = [
+    { name: 'Blind', rloc16: 0x0002 },
+    { name: 'Lock', rloc16: 0x0003 },
+  ];
+  await renderDevice('Plug', createHome({ extraNodes }));
+  expect(screen.queryByText('Child · 0x0003')).toBeNull();
+
+  await pressControl('Neighbors');
+  await pressControl('Child · 0x0003');
+
+  expect(screen.getByRole('heading', { name: 'Lock' })).toBeVisible();
+});
+
+test.each([
+  ['the leader', 'Hub', createHome(), '2 accessories name router 14 as leader'],
+  ['a router', 'Plug', createHome(), 'Would need a new parent'],
+  [
+    'hidden diagnostics',
+    'Sensor',
+    createHome({ sensor: { type: 'hidden' } }),
+    'It hides its Thread diagnostics',
+  ],
+  [
+    'a non-accessory',
+    'Child 0x0001',
+    createHome({ sensor: { type: 'foreign' } }),
+    'Known only from its neighbors',
+  ],
+  [
+    'an unmatched border router',
+    'Speaker',
+    createHome({ extraNodes: [{ name: 'Speaker', rloc16: 0x1000, type: 'borderRouter' }] }),
+    'Position in the mesh unknown',
+  ],
+  [
+    'Wi-Fi',
+    'Other',
+    addAccessory({ attributes: { '0/51/0': [{ 1: true, 7: 1 }] } }),
+    'Wi-Fi signal (RSSI)',
+  ],
+  [
+    'Ethernet',
+    'Other',
+    addAccessory({ attributes: { '0/51/0': [{ 1: true, 7: 2 }] } }),
+    'Connected by cable',
+  ],
+  [
+    'a bridged accessory',
+    'Other',
+    addAccessory({ homeDetails: { isBridged: true } }),
+    'Connected through a bridge',
+  ],
+  [
+    'a home-only accessory',
+    'Other',
+    addAccessory({ homeDetails: { isMatter: false } }),
+    'Not a Matter accessory',
+  ],
+])('has a variant for %s', async (_variant, name, capture, expectedText) => {
+  await renderDevice(name, capture);
+
+  expect(screen.getByText(expectedText)).toBeVisible();
+});
+
+test('a former leader shows that role only as last known, with the date', async () => {
+  const { changeSettings } = await renderScannedApp({
+    capture: readSimulatedCapture('leader-change-before'),
+  });
+  await changeSettings({ capture: readSimulatedCapture('leader-change-after') });
+  await pressScan();
+
+  await openDevice('Kitchen wall switch');
+
+  expect(screen.getByRole('heading', { name: /^Last known · Today, \d/ })).toBeVisible();
+  expect(screen.getByText('Leader')).toBeVisible();
+  expect(screen.queryByText('Thread leader')).toBeNull();
+});
+
+test('a device that a new scan does not find says so', async () => {
+  const { changeSettings } = await renderDevice('Other', addAccessory({ status: 'timeout' }));
+  await changeSettings({ capture: createHome() });
+
+  await pressControl('Scan again');
+
+  expect(screen.getByText('No longer in this scan')).toBeVisible();
+});
+
+describe('the nickname dialog', () => {
+  test('saves a trimmed nickname, and the header keeps the original name', async () => {
+    await renderDevice('Sensor');
+
+    await saveNickname('  Hall sensor ');
+
+    expect(screen.getByRole('heading', { name: 'Hall sensor' })).toBeVisible();
+    expect(screen.getByText('Nickname for Sensor')).toBeVisible();
+  });
+
+  test('removes a nickname', async () => {
+    await renderDevice('Sensor');
+    await saveNickname('Hall sensor');
+
+    await pressControl('Nickname');
+    await pressControl('Remove');
+
+    expect(screen.getByRole('heading', { name: 'Sensor' })).toBeVisible();
+  });
+
+  test.each([
+    ['   ', 'Enter a nickname.'],
+    ['a'.repeat(41), 'Use at most 40 characters. This has 41.'],
+  ])('refuses %j', async (text, expectedMessage) => {
+    await renderDevice('Sensor');
+
+    await saveNickname(text);
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  test('keeps the typed text when the save fails', async () => {
+    const { changeSettings } = await renderDevice('Sensor');
+    await changeSettings({ disk: 'full' });
+
+    await saveNickname('Hall sensor');
+
+    expect(screen.getByText(/^The change could not be saved/)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('Hall sensor')).toBeOnTheScreen();
+  });
+
+  test('keeps the typed text after a tap outside', async () => {
+    await renderDevice('Sensor');
+    await pressControl('Nickname');
+    fireEvent.changeText(screen.getByDisplayValue(''), 'Hall sensor');
+
+    await pressControl('Close dialog');
+    await advanceTime(1000);
+
+    expect(screen.getByDisplayValue('Hall sensor')).toBeOnTheScreen();
+  });
+});
