@@ -99,7 +99,7 @@ export function GraphLegend(): ReactElement {
             <LinkSample key={quality} quality={quality} />
           ))}
           <AppText variant="secondary" style={styles.note}>
-            Thick links are the likely paths. Thin ones are spares.
+            Thick links are likely paths. Thin ones are spare.
           </AppText>
         </View>
       </Card>

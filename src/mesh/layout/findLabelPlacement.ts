@@ -2,7 +2,7 @@ import { minBy } from 'es-toolkit/array';
 import { getDisplayName, isRouter } from '../devices';
 import { type Box, createBox, type Point } from './geometry';
 import type { LabelPlacement, LabelText, LayoutNode } from './GraphLayout';
-import { getOuterRadius, isMajorDevice } from './nodeMetrics';
+import { getFullRadius, getOuterRadius, isMajorDevice } from './nodeMetrics';
 import type { ObstacleIndex } from './ObstacleIndex';
 import { wrapLabelText } from './wrapLabelText';
 
@@ -32,12 +32,12 @@ interface LabelFormat {
 }
 
 const DEFAULT_MAX_WIDTH = 98;
-const CHILD_FORMATS: LabelFormat[] = [{ maxWidth: 84, clearance: 7 }];
-const ROUTER_FORMATS: LabelFormat[] = [{ maxWidth: DEFAULT_MAX_WIDTH, clearance: 5 }];
+const OPTIONAL_FORMATS: LabelFormat[] = [{ maxWidth: DEFAULT_MAX_WIDTH, clearance: 6 }];
 
 /** A label that must be shown gives up clearance, and then part of its text. */
 const REQUIRED_FORMATS: LabelFormat[] = [
-  ...ROUTER_FORMATS,
+  { maxWidth: DEFAULT_MAX_WIDTH, clearance: 12 },
+  { maxWidth: DEFAULT_MAX_WIDTH, clearance: 4 },
   { maxWidth: 76, clearance: 2 },
   { maxWidth: 56, clearance: 1 },
   { maxWidth: 40, clearance: 0 },
@@ -51,15 +51,8 @@ interface PlacementOptions {
 
 /** Lower numbers are labelled first. */
 export function getLabelRank({ device, isWeakPoint }: LayoutNode): number {
-  const { role, isBorderRouter, nickname } = device;
-  return [
-    role === 'leader',
-    isWeakPoint,
-    isBorderRouter,
-    isRouter(device),
-    nickname !== null,
-    true,
-  ].indexOf(true);
+  const { role, isBorderRouter } = device;
+  return [role === 'leader', isWeakPoint, isBorderRouter, isRouter(device), true].indexOf(true);
 }
 
 export function createLabelText(node: LayoutNode, maxWidth = DEFAULT_MAX_WIDTH): LabelText {
@@ -82,16 +75,16 @@ function getAlignment(direction: Point, angle: number | undefined): number {
   return ((1 + Math.cos(Math.atan2(direction.y, direction.x) - angle)) / 2) ** 2;
 }
 
-/** Finds the free side of `node` that covers the fewest links. A child's label covers none. */
+/** Finds the free side of `node` that covers the fewest links. At fit, a child's covers none. */
 export function findLabelPlacement(
   node: LayoutNode,
   obstacles: ObstacleIndex,
   { isRequired, avoidedAngle }: PlacementOptions,
 ): LabelPlacement | undefined {
-  const isMajor = isMajorDevice(node.device);
-  const optionalFormats = isMajor ? ROUTER_FORMATS : CHILD_FORMATS;
-  const mayCoverLinks = isRequired || isMajor || node.isWeakPoint;
-  for (const { maxWidth, clearance } of isRequired ? REQUIRED_FORMATS : optionalFormats) {
+  const { device, radius, isWeakPoint } = node;
+  const isEnlarged = radius > getFullRadius(device);
+  const mayCoverLinks = isRequired || isMajorDevice(device) || isWeakPoint || isEnlarged;
+  for (const { maxWidth, clearance } of isRequired ? REQUIRED_FORMATS : OPTIONAL_FORMATS) {
     const text = createLabelText(node, maxWidth);
     const candidates = DIRECTIONS.flatMap((direction, index) => {
       const box = getLabelBox(node, { text, direction });

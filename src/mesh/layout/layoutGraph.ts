@@ -3,13 +3,16 @@ import { isPossibleThreadAccessory, isRouter } from '../devices';
 import type { ScanAnalysis } from '../diagnosis/analyzeSnapshot';
 import { isRouterLink } from '../links';
 import { findEmphasizedLinks } from './findEmphasizedLinks';
-import { createBox, type Size } from './geometry';
+import { type Box, createBox, type Size } from './geometry';
 import type { GraphLayout, LayoutEdge, LayoutNode } from './GraphLayout';
 import { GROUP_GAP, layoutPartitions, type PartitionGroup } from './layoutPartitions';
 import { layoutUnpositionedRow, UNPOSITIONED_ROW_HEIGHT } from './layoutUnpositionedRow';
 import { getFullRadius, getGroupContentBox } from './nodeMetrics';
 
-const SIDE_MARGIN = 8;
+const SIDE_MARGIN = 4;
+
+/** Outlined groups line up with the card above the graph. */
+const OUTLINE_SIDE_MARGIN = 16;
 const MAX_FULLY_LABELLED_ROUTER_COUNT = 16;
 
 function createNodes({ snapshot: { devices, weakPoints } }: ScanAnalysis): LayoutNode[] {
@@ -103,11 +106,16 @@ export function layoutGraph(analysis: ScanAnalysis, size: Size): GraphLayout {
   const unpositionedNodes = nodes.filter((node) => !positionedNodes.has(node));
 
   const bounds = createBox({ x: 0, y: 0 }, size);
-  const view = { ...bounds, minX: SIDE_MARGIN, maxX: size.width - SIDE_MARGIN };
+  const insetSides = (margin: number): Box => ({
+    ...bounds,
+    minX: margin,
+    maxX: size.width - margin,
+  });
+  const view = insetSides(partitionGroups.length > 1 ? OUTLINE_SIDE_MARGIN : SIDE_MARGIN);
   if (unpositionedNodes.length === 0) {
     return { bounds, nodes, edges, ...layoutPartitions(partitionGroups, view, view) };
   }
-  const row = { ...view, minY: view.maxY - UNPOSITIONED_ROW_HEIGHT };
+  const row = { ...insetSides(OUTLINE_SIDE_MARGIN), minY: view.maxY - UNPOSITIONED_ROW_HEIGHT };
   const { groups, nodeScale } = layoutPartitions(
     partitionGroups,
     { ...view, maxY: row.minY - GROUP_GAP },

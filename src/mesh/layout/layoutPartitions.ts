@@ -7,6 +7,7 @@ import { layoutPartition, type PartitionContent, type RouterFamily } from './lay
 import { getClusterRadius, getGroupContentBox, MAX_NODE_SCALE } from './nodeMetrics';
 
 export const GROUP_GAP = 6;
+const MIN_TABLET_WIDTH = 600;
 
 /** The share of the view that nodes and required labels take up at the first attempt. */
 const FILL_FRACTION = 0.46;
@@ -60,7 +61,8 @@ function estimateNodeScale(families: RouterFamily[], view: Box): number {
   const filledArea = FILL_FRACTION * getBoxArea(view);
   const labelArea = LABEL_AREA * families.filter(({ isLabelRequired }) => isLabelRequired).length;
   const nodeArea = Math.max(filledArea - labelArea, filledArea / 2);
-  return Math.min(Math.sqrt(nodeArea / getClusterArea(families)), MAX_NODE_SCALE);
+  const maxScale = getBoxSize(view).width >= MIN_TABLET_WIDTH ? MAX_NODE_SCALE : 1;
+  return Math.min(Math.sqrt(nodeArea / getClusterArea(families)), maxScale);
 }
 
 /**

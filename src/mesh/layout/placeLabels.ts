@@ -20,7 +20,7 @@ function placeGroupLabels(
   obstacles.addNodes(nodes);
 
   const isRequired = ({ reservedLabel, device }: LayoutNode): boolean =>
-    reservedLabel !== undefined || requiredKeys.has(device.deviceKey);
+    reservedLabel !== undefined || device.nickname !== null || requiredKeys.has(device.deviceKey);
   const orderedNodes = sortBy(nodes, [
     (node) => !node.reservedLabel,
     (node) => !isRequired(node),
@@ -40,8 +40,8 @@ function placeGroupLabels(
 }
 
 /**
- * Labels as many nodes as fit without overlap: those with reserved room, then those in
- * `requiredKeys`, then the rest by rank.
+ * Labels as many nodes as fit without overlap: those with reserved room, then those with a
+ * nickname or in `requiredKeys`, then the rest by rank.
  */
 export function placeLabels(layout: GraphLayout, requiredKeys = new Set<string>()): LayoutLabel[] {
   return layout.groups.flatMap((group) => placeGroupLabels(layout, group, requiredKeys));

@@ -2,6 +2,7 @@ import { clamp, sumBy } from 'es-toolkit/math';
 import {
   type Box,
   findClosestPoint,
+  getAngle,
   getBoxArea,
   getBoxSize,
   getDistance,
@@ -21,16 +22,14 @@ const TICK_COUNT = 48;
 
 /** Clusters grow until they cover this share of the region, which spreads them evenly. */
 const COVERED_FRACTION = 0.86;
-const MAX_GROWTH_FACTOR = 1.7;
+const MAX_GROWTH_FACTOR = 1.45;
 const BRANCH_STRENGTH = 0.06;
 const LINK_CLEARANCE_FRACTION = 0.7;
 const MAX_CLEARED_LINK_COUNT = 16;
 const TICKS_PER_CLEARANCE_PASS = 3;
 const TICKS_PER_CROSSING_PASS = 19;
 
-/** Moves `point` away from `origin` by `distance`, or toward it if that is negative. */
-function pushPoint(point: Point, origin: Point, distance: number): void {
-  const angle = Math.atan2(point.y - origin.y, point.x - origin.x);
+function movePoint(point: Point, angle: number, distance: number): void {
   point.x += Math.cos(angle) * distance;
   point.y += Math.sin(angle) * distance;
 }
@@ -43,8 +42,9 @@ function separateClusters(clusters: Cluster[], growthFactor: number): void {
       const deltaY = second.router.y - first.router.y;
       const overlap = minDistance - Math.sqrt(deltaX * deltaX + deltaY * deltaY);
       if (overlap <= 0) continue;
-      pushPoint(first.router, second.router, overlap / 3);
-      pushPoint(second.router, first.router, overlap / 3);
+      const angle = Math.atan2(deltaY, deltaX);
+      movePoint(first.router, angle, -overlap / 3);
+      movePoint(second.router, angle, overlap / 3);
     }
   });
 }
@@ -67,7 +67,11 @@ function clearLinks(clusters: Cluster[], links: Segment[]): void {
       const closest = findClosestPoint(link, router);
       if (closest === link.from || closest === link.to) continue;
       const overlap = radius * LINK_CLEARANCE_FRACTION - getDistance(router, closest);
-      if (overlap > 0) pushPoint(router, closest, overlap);
+      if (overlap <= 0) continue;
+      const angle = getAngle(closest, router);
+      movePoint(router, angle, overlap / 2);
+      movePoint(link.from, angle, -overlap / 2);
+      movePoint(link.to, angle, -overlap / 2);
     }
   }
 }

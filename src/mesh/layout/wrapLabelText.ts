@@ -3,6 +3,9 @@ import type { LabelText } from './GraphLayout';
 
 const LINE_HEIGHT_EM = 1.25;
 
+/** A name wider than this share of the maximum is split, since two short lines fit more often. */
+const SINGLE_LINE_FRACTION = 0.84;
+
 /** Upper bounds of Inter SemiBold's advance widths, in em. */
 const WIDTHS_EM_BY_CHARACTER = new Map(
   Object.entries({
@@ -66,7 +69,7 @@ function splitAtWidth(text: string, maxWidthEm: number): string[] {
 
 function breakLines(text: string, maxWidthEm: number): string[] {
   const widthEm = estimateWidthEm(text);
-  if (widthEm <= maxWidthEm) return [text];
+  if (widthEm <= maxWidthEm * SINGLE_LINE_FRACTION) return [text];
   if (widthEm <= 2 * maxWidthEm) {
     const evenLines = splitEvenly(text);
     if (getWidestLineEm(evenLines) <= maxWidthEm) return evenLines;

@@ -59,7 +59,9 @@ export function describeAccessory(
   const { accessory, diagnostics, readError, readAt, readDurationMs } = reading;
   const reachable = hasAnswered(reading);
   const deviceKind =
-    diagnostics?.descriptor.deviceKind ?? lastKnownState?.deviceKind ?? accessory.deviceKind;
+    diagnostics?.descriptor.deviceKind ??
+    (readError ? lastKnownState?.deviceKind : null) ??
+    accessory.deviceKind;
   return {
     ...(diagnostics && describeDiagnostics(diagnostics)),
     ...(deviceKind === 'borderRouter' && { isBorderRouter: true }),
