@@ -8,6 +8,7 @@ import {
   createEarlierDemoHome,
   createLaterDemoHome,
 } from './createDemoHome';
+import { createFamilyHomeCopies } from './createFamilyHomeCopies';
 import { SIMULATED_CAPTURES } from './simulatedCaptures';
 
 /** Simulated captures have no device types, so the fake home system goes by a word of the name. */
@@ -61,6 +62,7 @@ export const SCENARIOS: Record<string, () => Capture> = {
   ...mapValues(SIMULATED_CAPTURES, (_capture, name) => () => loadSimulatedHome(name)),
   'unmatched-border-routers': () => obscureBorderRouters(createDemoHome()),
   'long-names': () => lengthenNames(loadSimulatedHome('large')),
+  'ten-networks': () => createFamilyHomeCopies(10),
   'two-homes': () =>
     mergeCaptures(
       createDemoHome(),

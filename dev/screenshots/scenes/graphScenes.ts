@@ -14,6 +14,7 @@ const SCENARIO_NAMES = [
   'unmatched-border-routers',
   'large',
   'long-names',
+  'ten-networks',
 ];
 
 export function createCaptureScene(name: string, capture: Capture): Scene {
@@ -32,6 +33,15 @@ export function createCaptureScene(name: string, capture: Capture): Scene {
 
 export const GRAPH_SCENES: Scene[] = [
   ...SCENARIO_NAMES.map((name) => createCaptureScene(name, createScenario(name))),
+  {
+    name: 'graph-path',
+    run: async (app, takeScreenshot) => {
+      await app.runScan();
+      await app.tapGraphNode('Garage door sensor');
+      await app.tapControl('Show on graph');
+      await takeScreenshot('highlighted');
+    },
+  },
   {
     name: 'graph-sheets',
     run: async (app, takeScreenshot) => {
