@@ -1,13 +1,17 @@
 import { type AttributeMap, formatAttributePath } from '../../../matter/attributes';
 import { Cluster, ROOT_ENDPOINT_ID } from '../../../matter/clusters';
 import { decodeInteger, decodeList } from '../../../matter/decodeValue';
+import { MatterStatus } from '../../../matter/statusCodes';
 import type { ReadPath } from '../HomeTransport';
 import { decodeDataValue } from './dataValues';
 import type { HomeGatewayModule, MatterEntry } from './HomeGatewayModule';
 import { convertFrameworkError, throwHomeError } from './nativeErrors';
 
-/** UnsupportedEndpoint, UnsupportedAttribute and UnsupportedCluster. */
-const ABSENT_PATH_STATUSES: (number | null)[] = [0x7f, 0x86, 0xc3];
+const ABSENT_PATH_STATUSES: (number | null)[] = [
+  MatterStatus.unsupportedEndpoint,
+  MatterStatus.unsupportedCluster,
+  MatterStatus.unsupportedAttribute,
+];
 
 const ATTRIBUTE_LIST_ATTRIBUTE_ID = 0xfffb;
 
