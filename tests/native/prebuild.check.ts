@@ -102,7 +102,6 @@ describe('Android project', () => {
 
     assert.deepEqual([...names].sort(), [
       'android.permission.ACCESS_NETWORK_STATE',
-      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.CHANGE_WIFI_MULTICAST_STATE',
       'android.permission.INTERNET',
       'android.permission.VIBRATE',
