@@ -16,6 +16,7 @@ const nodeProject = {
   displayName: 'node',
   testEnvironment: 'node',
   testMatch: ['<rootDir>/**/*.test.ts'],
+  setupFiles: ['<rootDir>/tests/support/defineDisposeSymbols.js'],
   transform: { '\\.m?[jt]s$': 'babel-jest' },
   transformIgnorePatterns: [`/node_modules/(?!(.*/)?(${ES_MODULE_PATTERN}))`],
 };
