@@ -63,6 +63,15 @@ export const ACTION_SCENES: Scene[] = [
   createDeviceScene('non-accessory', 'Child 0x1049', (_app, takeScreenshot) =>
     takeScreenshot('idle'),
   ),
+  {
+    name: 'action-no-address',
+    run: async (app, takeScreenshot) => {
+      await app.runScan('leader-out-of-range');
+      await app.findControl(/^Router 0x\w+, Leader/).tap({ force: true });
+      await app.findControl('Nickname').tap({ force: true });
+      await takeScreenshot('tooltip');
+    },
+  },
 
   createDeviceScene('time', 'Garage door sensor', async (app, takeScreenshot) => {
     await openWhileStalled(app, 'Time sync', takeScreenshot);

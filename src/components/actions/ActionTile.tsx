@@ -52,7 +52,6 @@ export function ActionTile(props: ActionTileProps): ReactElement {
 
 const styles = StyleSheet.create({
   tile: {
-    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,

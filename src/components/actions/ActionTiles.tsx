@@ -1,14 +1,10 @@
-import { chunk } from 'es-toolkit/array';
 import { type ReactElement, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { AppText } from '../ui/AppText';
 import { ActionTile, type ActionTileProps } from './ActionTile';
-import { Tooltip, TooltipArrow } from './Tooltip';
+import { Tooltip } from './Tooltip';
 
 const TOOLTIP_DURATION_MS = 5000;
-
-/** Tiles wrap in pairs, so that large text gives two even rows. */
-const TILES_PER_GROUP = 2;
 
 interface ActionTilesProps {
   tiles: ActionTileProps[];
@@ -19,6 +15,7 @@ interface ActionTilesProps {
 /** A row of tiles. A tap on a disabled one shows its reason in a tooltip. */
 export function ActionTiles({ tiles, note }: ActionTilesProps): ReactElement {
   const [tooltipLabel, setTooltipLabel] = useState<string | null>(null);
+  const [hasTwoColumns, setHasTwoColumns] = useState(false);
 
   useEffect(() => {
     if (tooltipLabel === null) return;
@@ -31,32 +28,40 @@ export function ActionTiles({ tiles, note }: ActionTilesProps): ReactElement {
     if (!disabledReason) onPress();
   }
 
-  function renderGroup(group: ActionTileProps[], groupIndex: number): ReactElement {
-    const tooltipText = group.find(({ label }) => label === tooltipLabel)?.disabledReason;
-    return (
-      <View key={groupIndex} style={styles.group}>
-        {note ? (
-          <AppText variant="secondary" style={styles.note}>
-            {note}
-          </AppText>
-        ) : null}
-        {group.map((tile) => (
-          <View key={tile.label} style={styles.cell}>
-            <ActionTile {...tile} onPress={() => handlePress(tile)} />
-            {tooltipText && tile.label === tooltipLabel ? <TooltipArrow /> : null}
-          </View>
-        ))}
-        {tooltipText ? <Tooltip text={tooltipText} /> : null}
-      </View>
-    );
+  // Large text would otherwise wrap one tile onto a row of its own.
+  function detectWrap({ nativeEvent }: LayoutChangeEvent): void {
+    if (nativeEvent.layout.y > 0) setHasTwoColumns(true);
   }
 
-  return <View style={styles.row}>{chunk(tiles, TILES_PER_GROUP).map(renderGroup)}</View>;
+  return (
+    <View style={styles.row}>
+      {note ? (
+        <AppText variant="secondary" style={styles.note}>
+          {note}
+        </AppText>
+      ) : null}
+      {tiles.map((tile, index) => (
+        <View
+          key={tile.label}
+          onLayout={detectWrap}
+          style={[styles.cell, hasTwoColumns && styles.halfWidth]}
+        >
+          <ActionTile {...tile} onPress={() => handlePress(tile)} />
+          {tile.disabledReason && tile.label === tooltipLabel ? (
+            <Tooltip
+              text={tile.disabledReason}
+              alignment={note || index % 2 === 1 ? 'right' : 'left'}
+            />
+          ) : null}
+        </View>
+      ))}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  group: { flexDirection: 'row', flexGrow: 1, flexShrink: 1, alignItems: 'flex-start', gap: 8 },
-  cell: { flexGrow: 1 },
-  note: { flex: 24, alignSelf: 'center' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 8 },
+  cell: { flexGrow: 1, maxWidth: '50%' },
+  halfWidth: { flexBasis: '45%' },
+  note: { flexBasis: '72%', flexGrow: 3, alignSelf: 'center' },
 });

@@ -6,30 +6,32 @@ import { AppText } from '../ui/AppText';
 const ARROW_SIZE = 10;
 const BUBBLE_OFFSET = 6;
 
-/** Floats above its parent, at the parent's width. Paper's tooltip opens only on a long press. */
-export function Tooltip({ text }: { text: string }): ReactElement {
-  const { colors } = useTheme();
-  return (
-    <View aria-live="polite" style={[styles.bubble, { backgroundColor: colors.text }]}>
-      <AppText variant="secondary" color="background">
-        {text}
-      </AppText>
-    </View>
-  );
+interface TooltipProps {
+  text: string;
+  /** The edge that the bubble shares with its parent. It is twice as wide as the parent. */
+  alignment: 'left' | 'right';
 }
 
-/** Points from a `Tooltip` to the top center of its own parent. */
-export function TooltipArrow(): ReactElement {
-  const { colors } = useTheme();
-  return <View style={[styles.arrow, { backgroundColor: colors.text }]} />;
+/** Floats above its parent while mounted. Paper's tooltip opens only on a long press. */
+export function Tooltip({ text, alignment }: TooltipProps): ReactElement {
+  const fill = { backgroundColor: useTheme().colors.text };
+  return (
+    <>
+      <View style={[styles.arrow, fill]} />
+      <View aria-live="polite" style={[styles.bubble, fill, { [alignment]: 0 }]}>
+        <AppText variant="secondary" color="background">
+          {text}
+        </AppText>
+      </View>
+    </>
+  );
 }
 
 const styles = StyleSheet.create({
   bubble: {
     position: 'absolute',
     top: -BUBBLE_OFFSET,
-    left: 0,
-    right: 0,
+    width: '200%',
     transform: [{ translateY: '-100%' }],
     paddingHorizontal: 12,
     paddingVertical: 8,

@@ -12,10 +12,8 @@ export function getDisabledReasons(device: DeviceSnapshot): Record<ActionName, s
   const hasNicknameKey = listNicknameKeys(device).length > 0;
   return {
     identify: maySupportIdentify ? null : 'This accessory does not support Identify.',
-    timeSync: isMatterNode ? null : `${cause} Use its maker’s app to set its clock.`,
-    configure: isMatterNode ? null : `${cause} Use its maker’s app to change its settings.`,
-    nickname: hasNicknameKey
-      ? null
-      : 'This scan found no permanent address for it, so a nickname would not stay with it.',
+    timeSync: isMatterNode ? null : `${cause} Set its clock in its own app.`,
+    configure: isMatterNode ? null : `${cause} Configure it in its own app.`,
+    nickname: hasNicknameKey ? null : 'A nickname needs its address, which this scan did not find.',
   };
 }
