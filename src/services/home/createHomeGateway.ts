@@ -6,6 +6,7 @@ import { encodeSettingValue } from '../../matter/settings/encodeSettingValue';
 import type { Setting, SettingValue } from '../../matter/settings/Setting';
 import type { ClockReading } from '../../matter/time/decodeClock';
 import type { Accessory } from '../../mesh/readings';
+import { createAccessoryCache } from './createAccessoryCache';
 import { createNodeClient } from './createNodeClient';
 import type { HomeTransport } from './HomeTransport';
 import { identifyAccessory } from './identifyAccessory';
@@ -31,10 +32,12 @@ export interface HomeGateway {
 const BROWSE_DURATION_MS = 3000;
 
 export function createHomeGateway(transport: HomeTransport): HomeGateway {
+  const { listAccessories, getAccessory } = createAccessoryCache(transport);
   return {
-    listAccessories: () => transport.listAccessories(),
+    listAccessories,
     readDiagnostics: (accessoryId) => readDiagnostics(transport, accessoryId),
-    identify: (accessoryId, durationSec) => identifyAccessory(transport, accessoryId, durationSec),
+    identify: async (accessoryId, durationSec) =>
+      identifyAccessory(transport, await getAccessory(accessoryId), durationSec),
     readTime: (accessoryId) => readTime(createNodeClient(transport, accessoryId)),
     writeTime: (accessoryId, utc) => writeTime(createNodeClient(transport, accessoryId), utc),
     readSettings: async (accessoryId) => {

@@ -1,7 +1,7 @@
 import { Cluster } from '../../matter/clusters';
 import { findIdentifyTarget, type IdentifyIndicator } from '../../matter/findIdentifyTarget';
 import { MatterStatus } from '../../matter/statusCodes';
-import { isMatterNode } from '../../mesh/readings';
+import { type Accessory, isMatterNode } from '../../mesh/readings';
 import { createNodeClient } from './createNodeClient';
 import { HomeError } from './HomeError';
 import type { HomeTransport } from './HomeTransport';
@@ -13,14 +13,10 @@ const IDENTIFY_TIME_FIELD = 0;
 /** Prefers Matter's Identify, because the home system's takes no duration and no endpoint. */
 export async function identifyAccessory(
   transport: HomeTransport,
-  accessoryId: string,
+  accessory: Accessory,
   durationSec: number,
 ): Promise<IdentifyIndicator> {
-  const listing = limitDuration(transport.listAccessories(), 'listAccessories', accessoryId);
-  const accessory = (await listing).find(({ id }) => id === accessoryId);
-  if (!accessory) {
-    throw new HomeError('accessoryNotFound', `Accessory not found: accessoryId=${accessoryId}`);
-  }
+  const accessoryId = accessory.id;
   const node = createNodeClient(transport, accessoryId);
   const target = isMatterNode(accessory)
     ? findIdentifyTarget(await node.readClusters([Cluster.descriptor, Cluster.identify]))
