@@ -4,7 +4,7 @@ const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)$/;
 const DASH_PATTERN = /[−–—]/;
 
 /** "1,000" is 1 with a decimal comma and 1000 with a thousands separator. */
-const GROUPED_DIGITS_PATTERN = /^[1-9]\d{0,2}([.,\s]\d{3})+([.,]\d*)?$/;
+const GROUPED_DIGITS_PATTERN = /^[+-]?[1-9]\d{0,2}([.,\s]\d{3})+([.,]\d*)?$/;
 
 export function hasThousandsSeparator(text: string): boolean {
   return GROUPED_DIGITS_PATTERN.test(text.trim());

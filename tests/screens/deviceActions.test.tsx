@@ -1,0 +1,111 @@
+import { screen } from '@testing-library/react-native';
+import { TIME_ZONE_FEATURE } from '../../dev/homes/demoSettings';
+import { renderAccessory, swipeBack } from '../support/renderAccessory';
+import { advanceTime, pressControl, pressGraphNode } from '../support/renderApp';
+
+const IDENTIFY_LIGHT = { '1/29/1': [3], '1/3/1': 1 };
+const SLOW_CLOCK = { '0/56/0': { driftSec: -300 } };
+
+test('scanning and opening Device, Time sync and Configure sends no write or command', async () => {
+  const app = await renderAccessory({ ...IDENTIFY_LIGHT, ...SLOW_CLOCK, '1/6/16387': 0 });
+
+  await pressControl('Time sync');
+  await pressControl('Close');
+  await pressControl('Configure');
+  await advanceTime(60_000);
+
+  expect(screen.getByText('Power-on behavior')).toBeVisible();
+  expect(app.writeAttribute).not.toHaveBeenCalled();
+  expect(app.invokeCommand).not.toHaveBeenCalled();
+  expect(app.identifyAccessory).not.toHaveBeenCalled();
+});
+
+test('a device that is opened from History offers no write', async () => {
+  await renderAccessory(IDENTIFY_LIGHT, { tier: 'pro' });
+  await swipeBack('Identify');
+
+  await pressControl(/^History/);
+  await pressControl(/^Today/);
+  await pressGraphNode('Lamp');
+
+  expect(screen.getByText(/open it from the latest scan/)).toBeVisible();
+  expect(screen.queryByRole('button', { name: /Identify|Time sync|Configure/ })).toBeNull();
+});
+
+describe('Identify', () => {
+  test.each([
+    [0, '15 s'],
+    [4000, '11 s'],
+    [15_000, 'Identify'],
+  ])('after %i ms its tile shows "%s"', async (elapsedMs, expectedText) => {
+    await renderAccessory(IDENTIFY_LIGHT);
+
+    await pressControl('Identify');
+    await advanceTime(elapsedMs);
+
+    expect(screen.getByText(expectedText)).toBeVisible();
+  });
+
+  test('warns when the accessory has no indicator', async () => {
+    await renderAccessory({ ...IDENTIFY_LIGHT, '1/3/1': 0 });
+
+    await pressControl('Identify');
+
+    expect(screen.getByText('You may not see anything')).toBeVisible();
+  });
+
+  test('says when the accessory did not answer', async () => {
+    await renderAccessory(IDENTIFY_LIGHT, { writeOutcome: 'unreachable' });
+
+    await pressControl('Identify');
+
+    expect(screen.getByText(/The accessory did not answer/)).toBeVisible();
+  });
+
+  test('is disabled without support, and a tap shows why', async () => {
+    await renderAccessory({});
+
+    await pressControl('Identify');
+
+    expect(screen.getByRole('button', { name: 'Identify' })).toBeDisabled();
+    expect(screen.getByText('This accessory does not support Identify.')).toBeVisible();
+  });
+});
+
+describe('Time sync', () => {
+  test('offers Apply for a clock that is not set', async () => {
+    await renderAccessory({ '0/56/0': null, '0/56/1': 0 });
+
+    await pressControl('Time sync');
+
+    expect(screen.getByText('Clock not set')).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Apply' })).toBeEnabled();
+  });
+
+  test('says when the accessory has no clock', async () => {
+    await renderAccessory({});
+
+    await pressControl('Time sync');
+
+    expect(screen.getByText('No clock to set')).toBeVisible();
+  });
+
+  test('says that Apply also sends the time zone', async () => {
+    await renderAccessory({ ...SLOW_CLOCK, ...TIME_ZONE_FEATURE });
+
+    await pressControl('Time sync');
+
+    expect(screen.getByText(/Apply also sends your phone’s time zone/)).toBeVisible();
+  });
+
+  test('shows a refused time with the remaining drift, and records it as not applied', async () => {
+    const { readRows } = await renderAccessory(SLOW_CLOCK, { writeOutcome: 'refused' });
+    await pressControl('Time sync');
+
+    await pressControl('Apply');
+
+    expect(screen.getByText(/The accessory refused the time/)).toBeVisible();
+    expect(screen.getByText('−300 s')).toBeVisible();
+    expect(await readRows('timeSyncRecords')).toMatchObject([{ appliedAt: null }]);
+  });
+});
