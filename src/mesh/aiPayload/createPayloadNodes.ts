@@ -1,5 +1,6 @@
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { round } from 'es-toolkit/math';
+import { formatRloc16 } from '../../matter/rloc16';
 import { getDisplayName, isRouter } from '../devices';
 import { analyzeSnapshot } from '../diagnosis/analyzeSnapshot';
 import type { DeviceSnapshot, LastKnownState, Snapshot } from '../model';
@@ -18,7 +19,17 @@ import { pickKnownFields } from './pickKnownFields';
 const ERROR_RATE_DECIMAL_COUNT = 4;
 const FAULT_CODE_PATTERN = /^(hardware|radio|network):\w+$/;
 
-/** The model types `activeFaults` and `readError` as any string, so both are checked here. */
+/** Omits a name that contains the device's address, as the default "Child 0x1049" does. */
+function describeNames(device: DeviceSnapshot): Partial<PayloadNode> {
+  const { rloc16, extAddress, room } = device;
+  const name = getDisplayName(device);
+  const hasAddress = [extAddress, rloc16 === null ? null : formatRloc16(rloc16)].some(
+    (address) => address !== null && name.toLowerCase().includes(address.toLowerCase()),
+  );
+  return { name: hasAddress ? undefined : name, room: room ?? undefined };
+}
+
+/** The schema types `activeFaults` and `readError` as any string, so both are checked here. */
 function describeHealth(device: DeviceSnapshot): Partial<PayloadNode> {
   const { txErrorRate, activeFaults, reportsFaults, reachable, readError } = device;
   return {
@@ -49,11 +60,11 @@ export function createPayloadNodes(
   }
 
   return devices.map((device) => {
-    const { deviceKey, room, isBorderRouter, parentKey, lastKnownState } = device;
+    const { deviceKey, isBorderRouter, parentKey, lastKnownState } = device;
     const partition = graph.findPartition(device);
     return {
       id: aliases.getNodeAlias(deviceKey),
-      ...(includeNames && { name: getDisplayName(device), room: room ?? undefined }),
+      ...(includeNames && describeNames(device)),
       ...pickKnownFields(device, DEVICE_FIELDS),
       ...(isBorderRouter && { isBorderRouter }),
       ...(partition && { partition: partitions.indexOf(partition) + 1 }),
