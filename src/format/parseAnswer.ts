@@ -11,6 +11,19 @@ export type AnswerBlock =
   | { kind: 'heading' | 'paragraph' | 'code'; spans: AnswerSpan[] }
   | { kind: 'listItem'; ordinal: number | null; blocks: AnswerBlock[] };
 
+/** A line that starts with 40 indents, quote markers or list markers. */
+const DEEP_NESTING_PATTERN = /^(?:[ \t>]|(?:[-*+]|\d+[.)])[ \t]){40}/m;
+
+/** Returns null for nesting so deep that the recursive lexer would stall or overflow the stack. */
+function lexMarkdown(markdown: string): Token[] | null {
+  if (DEEP_NESTING_PATTERN.test(markdown)) return null;
+  try {
+    return Lexer.lex(markdown);
+  } catch {
+    return null;
+  }
+}
+
 /**
  * Converts a model's Markdown to blocks. `restoreNames` is applied after lexing, so a name is never
  * read as Markdown. A link or an image becomes its label, and HTML stays literal text.
@@ -92,10 +105,6 @@ export function parseAnswer(
     });
   }
 
-  try {
-    return parseBlocks(Lexer.lex(markdown));
-  } catch {
-    // The lexer is recursive, so extreme nesting overflows the stack.
-    return [{ kind: 'paragraph', spans: [createSpan(markdown)] }];
-  }
+  const tokens = lexMarkdown(markdown);
+  return tokens ? parseBlocks(tokens) : [{ kind: 'paragraph', spans: [createSpan(markdown)] }];
 }
