@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { AiDiagnosis } from '../components/ai/AiDiagnosis';
 import { MissingKeyNotice } from '../components/ai/MissingKeyNotice';
+import { UnreadableScan } from '../components/history/UnreadableScan';
 import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
 import { ListSkeleton } from '../components/ui/ListSkeleton';
@@ -8,19 +9,6 @@ import { useAiResults } from '../hooks/useAiResults';
 import { useAppStore } from '../hooks/useAppStore';
 import { useScanAnalysis } from '../hooks/useScanAnalysis';
 import type { RootScreenProps } from '../navigation/routes';
-
-const NO_SCAN_STATE = {
-  icon: 'creation',
-  title: 'No scan to analyze',
-  message: 'Scan your home first. AI Diagnose then explains what the scan found.',
-} as const;
-
-const UNREADABLE_SCAN_STATE = {
-  icon: 'file-alert-outline',
-  tone: 'warning',
-  title: 'This scan could not be opened',
-  message: 'It is damaged or was deleted. Choose another scan to analyze.',
-} as const;
 
 export function AiDiagnoseScreen({
   navigation,
@@ -45,8 +33,13 @@ export function AiDiagnoseScreen({
     );
   }
   if (status === 'unavailable') {
+    if (scanId) return <UnreadableScan scanId={scanId} />;
     return (
-      <EmptyState {...(scanId ? UNREADABLE_SCAN_STATE : NO_SCAN_STATE)}>
+      <EmptyState
+        icon="creation"
+        title="No scan to analyze"
+        message="Scan your home first. AI Diagnose then explains what the scan found."
+      >
         <Button label="Go back" onPress={() => navigation.goBack()} />
       </EmptyState>
     );

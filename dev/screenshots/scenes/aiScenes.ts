@@ -3,6 +3,7 @@ import type { AppPage } from '../../browser/AppPage';
 import { FAKE_API_KEYS } from '../../fakes/fakeApiKeys';
 import { FAKE_OPTIONS } from '../../fakes/FakeSettings';
 import { createOversizedHome } from '../../homes/createOversizedHome';
+import type { DevGlobals } from '../../preview/DevGlobals';
 import type { Scene } from '../Scene';
 
 async function saveApiKey(app: AppPage): Promise<void> {
@@ -105,14 +106,27 @@ export const AI_SCENES: Scene[] = [
     },
   },
   {
-    name: 'ai-empty',
+    name: 'ai-no-scan',
     settings: { tier: 'pro' },
     run: async (app, takeScreenshot) => {
       await app.openMenuItem('AI Diagnose');
-      await takeScreenshot('no-scan');
-      await app.goBack();
+      await takeScreenshot('first-use');
+    },
+  },
+  {
+    name: 'ai-blocked',
+    settings: { tier: 'pro' },
+    run: async (app, takeScreenshot) => {
       await openAiDiagnose(app);
       await takeScreenshot('no-key');
+      // The store reports a refund after the screen has opened.
+      await app.page.addInitScript(() => {
+        (globalThis as DevGlobals).initialFakeSettings = { tier: 'free', latency: 'stalled' };
+      });
+      await app.page.reload();
+      await app.openMenuItem('AI Diagnose');
+      await app.changeSettings({ latency: 'instant' });
+      await takeScreenshot('locked');
     },
   },
 ];

@@ -8,7 +8,6 @@ import type { AiResultSummary } from '../../services/llm/AiResult';
 import { type LlmProvider, PROVIDER_NAMES } from '../../services/llm/llmProviders';
 import { getDefaultModel } from '../../stores/createAiSettingsSlice';
 import { AppText } from '../ui/AppText';
-import { Callout } from '../ui/Callout';
 import { Card } from '../ui/Card';
 import { DetailHeading } from '../ui/DetailHeading';
 import { Footnote } from '../ui/Footnote';
