@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useState } from 'react';
 import type { ViewStyle } from 'react-native';
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 import {
@@ -62,56 +62,49 @@ export function useGraphGestures({ width, height }: Size, maxZoom: number): Grap
   const x = useSharedValue(0);
   const y = useSharedValue(0);
   const zoom = useSharedValue(1);
+  const focus = useSharedValue<Point>({ x: 0, y: 0 });
   const liveStyle = useAnimatedStyle<ViewStyle>(() => ({
     transform: [{ translateX: x.get() }, { translateY: y.get() }, { scale: zoom.get() }],
   }));
 
-  const getLiveViewport = useCallback((): Viewport => {
+  const getLiveViewport = (): Viewport => {
     'worklet';
     return { x: x.get(), y: y.get(), zoom: zoom.get() };
-  }, [x, y, zoom]);
+  };
+  const commitViewport = (isFinished?: boolean): void => {
+    'worklet';
+    if (isFinished) scheduleOnRN(setViewport, getLiveViewport());
+  };
+  const moveViewport = (target: Viewport): void => {
+    'worklet';
+    x.set(clampOffset(target.x, width, target.zoom));
+    y.set(clampOffset(target.y, height, target.zoom));
+    zoom.set(target.zoom);
+  };
 
-  const commitViewport = useCallback(
-    (isFinished?: boolean): void => {
-      'worklet';
-      if (isFinished) scheduleOnRN(setViewport, getLiveViewport());
-    },
-    [getLiveViewport],
-  );
-
-  const gesture = useMemo(() => {
-    const moveViewport = (target: Viewport): void => {
-      'worklet';
-      x.set(clampOffset(target.x, width, target.zoom));
-      y.set(clampOffset(target.y, height, target.zoom));
-      zoom.set(target.zoom);
-    };
-    const pan = Gesture.Pan()
-      .averageTouches(true)
-      .onStart(() => cancelAnimation(zoom))
-      .onChange(({ changeX, changeY }) => {
-        moveViewport({ x: x.get() + changeX, y: y.get() + changeY, zoom: zoom.get() });
-      })
-      .onEnd(({ velocityX, velocityY }) => {
-        commitViewport(true);
-        x.set(
-          withDecay({ velocity: velocityX, clamp: getPanRange(width, zoom.get()) }, commitViewport),
-        );
-        y.set(
-          withDecay(
-            { velocity: velocityY, clamp: getPanRange(height, zoom.get()) },
-            commitViewport,
-          ),
-        );
-      });
-    const pinch = Gesture.Pinch()
-      .onChange(({ focalX, focalY, scaleChange }) => {
-        const nextZoom = clamp(zoom.get() * scaleChange, 1, maxZoom);
-        moveViewport(zoomAbout(getLiveViewport(), { x: focalX, y: focalY }, nextZoom));
-      })
-      .onEnd(() => commitViewport(true));
-    return Gesture.Simultaneous(pan, pinch);
-  }, [commitViewport, getLiveViewport, height, maxZoom, width, x, y, zoom]);
+  const pan = Gesture.Pan()
+    .averageTouches(true)
+    .onChange(({ changeX, changeY }) => {
+      moveViewport({ x: x.get() + changeX, y: y.get() + changeY, zoom: zoom.get() });
+    })
+    .onEnd(({ velocityX, velocityY }) => {
+      commitViewport(true);
+      const rangeX = getPanRange(width, zoom.get());
+      const rangeY = getPanRange(height, zoom.get());
+      x.set(withDecay({ velocity: velocityX, clamp: rangeX }, commitViewport));
+      y.set(withDecay({ velocity: velocityY, clamp: rangeY }, commitViewport));
+    });
+  const pinch = Gesture.Pinch()
+    // Touch positions are always relative to the view; the event's focal point is not.
+    .onTouchesMove(({ allTouches: [first, second] }) => {
+      if (!first || !second) return;
+      focus.set({ x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 });
+    })
+    .onChange(({ scaleChange }) => {
+      const nextZoom = clamp(zoom.get() * scaleChange, 1, maxZoom);
+      moveViewport(zoomAbout(getLiveViewport(), focus.get(), nextZoom));
+    })
+    .onEnd(() => commitViewport(true));
 
   function animateViewport(target: Viewport): void {
     x.set(withTiming(target.x));
@@ -123,7 +116,7 @@ export function useGraphGestures({ width, height }: Size, maxZoom: number): Grap
   return {
     viewport,
     liveStyle,
-    gesture,
+    gesture: Gesture.Simultaneous(pan, pinch),
     getLiveViewport,
     fitView: () => animateViewport(FIT_VIEWPORT),
     zoomIn: () => {

@@ -90,3 +90,10 @@ export async function pressGraphNode(deviceName) {
   fireEvent(node, 'accessibilityAction', { nativeEvent: { actionName: 'activate' } });
   await advanceTime();
 }
+
+/** Dismisses the top screen as the native back button or swipe does. */
+export async function pressBack() {
+  const topScreen = screen.UNSAFE_root.findAll(({ props }) => 'onDismissed' in props).at(-1);
+  act(() => topScreen.props.onDismissed({ nativeEvent: { dismissCount: 1 } }));
+  await advanceTime();
+}
