@@ -1,11 +1,8 @@
-import { chromium } from 'playwright-core';
-import which from 'which';
 import type { FakeSettings } from '../fakes/FakeSettings';
 import type { DevGlobals } from '../preview/DevGlobals';
 import { AppPage } from './AppPage';
+import { launchChromium } from './launchChromium';
 import { startDevServer } from './startDevServer';
-
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** The first load waits for Metro to build the bundle. */
 const LOAD_TIMEOUT_MS = 300_000;
@@ -23,19 +20,9 @@ export interface BrowserSession {
   close: () => Promise<void>;
 }
 
-function findChromiumPath(): string {
-  const [executablePath] = [
-    process.env.CHROMIUM_PATH as string | undefined,
-    ...CHROMIUM_COMMANDS.map((command) => which.sync(command, { nothrow: true })),
-  ].filter(Boolean);
-  if (!executablePath) throw new Error('Chromium is not on PATH and CHROMIUM_PATH is not set');
-  return executablePath;
-}
-
 export async function startBrowserSession(): Promise<BrowserSession> {
-  const executablePath = findChromiumPath();
+  const browser = await launchChromium();
   const server = await startDevServer();
-  const browser = await chromium.launch({ executablePath });
 
   async function openApp(options: PageOptions = {}): Promise<AppPage> {
     const { settings, viewport = { width: 390, height: 844 }, colorScheme } = options;

@@ -1,7 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { chromium } from 'playwright-core';
-import which from 'which';
+import { launchChromium } from '../browser/launchChromium';
 
 const ASSET_DIRECTORY = path.join(__dirname, '../../src/assets');
 const BRAND_BACKGROUND = 'background: linear-gradient(160deg, #1596A6, #0A5F6B 85%)';
@@ -24,9 +23,7 @@ const IMAGES = [
 /** Renders every PNG in `src/assets` from `logo.svg`. */
 async function renderIcons(): Promise<void> {
   const logoSvg = readFileSync(path.join(ASSET_DIRECTORY, 'logo.svg'), 'utf8');
-  const executablePath =
-    (process.env.CHROMIUM_PATH as string | undefined) ?? which.sync('chromium');
-  const browser = await chromium.launch({ executablePath });
+  const browser = await launchChromium();
   try {
     for (const { fileName, size, css } of IMAGES) {
       const page = await browser.newPage({ viewport: { width: size, height: size } });
