@@ -21,8 +21,15 @@ function createCopy(copyNumber: number): Capture {
       lqiAtA ?? 0,
       lqiAtB ?? 0,
     ]);
+  const leaderRloc16 = getRloc16(truth.partitions[0]?.leaderExtAddress ?? '');
   const extPanId = copyNumber.toString(16).padStart(16, '0');
-  return createCapture({ nodes, routerLinks, extPanId, networkName: `Network ${copyNumber}` });
+  return createCapture({
+    nodes,
+    routerLinks,
+    leaderRloc16,
+    extPanId,
+    networkName: `Network ${copyNumber}`,
+  });
 }
 
 /** Repeats the true topology of `family-home` as separate networks of one home. */

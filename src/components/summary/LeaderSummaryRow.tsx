@@ -7,6 +7,8 @@ import { getDisplayName } from '../../mesh/devices';
 import type { Scan, Snapshot } from '../../mesh/model';
 import { SummaryRow } from './SummaryRow';
 
+const MAX_NAMED_LEADER_COUNT = 3;
+
 function formatScanTime({ startedAt, finishedAt }: Scan): string {
   const durationSec = Math.max(1, differenceInSeconds(finishedAt ?? startedAt, startedAt));
   return `Scanned ${formatTimePhrase(startedAt)} in ${durationSec} s`;
@@ -38,13 +40,16 @@ export function LeaderSummaryRow({
       />
     );
   }
-  const title = joinNames(leaders.map(getDisplayName));
+  const title =
+    leaders.length > MAX_NAMED_LEADER_COUNT
+      ? `${leaders.length} routers`
+      : joinNames(leaders.map(getDisplayName));
   if (leaders.length > 1) {
     return (
       <SummaryRow
         {...rowProps}
         title={title}
-        suffix="lead"
+        suffix="are leaders"
         onPress={() => navigation.navigate('Networks', { scanId })}
       />
     );

@@ -1,5 +1,5 @@
 import { minBy } from 'es-toolkit/array';
-import { getDisplayName, isRouter } from '../devices';
+import { getDisplayName, isAccessory, isRouter } from '../devices';
 import { type Box, createBox, type Point } from './geometry';
 import type { LabelPlacement, LabelText, LayoutNode } from './GraphLayout';
 import { getFullRadius, getOuterRadius, isMajorDevice } from './nodeMetrics';
@@ -29,10 +29,14 @@ interface LabelFormat {
   maxWidth: number;
   /** The distance kept from other nodes and labels, so that it is clear whose label it is. */
   clearance: number;
+  prefersTwoLines?: boolean;
 }
 
 const DEFAULT_MAX_WIDTH = 98;
-const OPTIONAL_FORMATS: LabelFormat[] = [{ maxWidth: DEFAULT_MAX_WIDTH, clearance: 6 }];
+const OPTIONAL_FORMATS: LabelFormat[] = [
+  { maxWidth: DEFAULT_MAX_WIDTH, clearance: 6 },
+  { maxWidth: DEFAULT_MAX_WIDTH, clearance: 6, prefersTwoLines: true },
+];
 
 /** A label that must be shown gives up clearance, and then part of its text. */
 const REQUIRED_FORMATS: LabelFormat[] = [
@@ -52,12 +56,23 @@ interface PlacementOptions {
 /** Lower numbers are labelled first. */
 export function getLabelRank({ device, isWeakPoint }: LayoutNode): number {
   const { role, isBorderRouter } = device;
-  return [role === 'leader', isWeakPoint, isBorderRouter, isRouter(device), true].indexOf(true);
+  return [
+    role === 'leader',
+    isWeakPoint,
+    isBorderRouter,
+    isRouter(device),
+    !isAccessory(device),
+    true,
+  ].indexOf(true);
 }
 
-export function createLabelText(node: LayoutNode, maxWidth = DEFAULT_MAX_WIDTH): LabelText {
+export function createLabelText(
+  node: LayoutNode,
+  maxWidth: number,
+  prefersTwoLines?: boolean,
+): LabelText {
   const fontSize = node.radius >= MIN_LARGE_FONT_NODE_RADIUS ? LARGE_FONT_SIZE : MIN_FONT_SIZE;
-  return wrapLabelText(getDisplayName(node.device), fontSize, maxWidth);
+  return wrapLabelText(getDisplayName(node.device), fontSize, maxWidth, prefersTwoLines);
 }
 
 export function getLabelBox(node: LayoutNode, { text, direction }: LabelPlacement): Box {
@@ -84,8 +99,10 @@ export function findLabelPlacement(
   const { device, radius, isWeakPoint } = node;
   const isEnlarged = radius > getFullRadius(device);
   const mayCoverLinks = isRequired || isMajorDevice(device) || isWeakPoint || isEnlarged;
-  for (const { maxWidth, clearance } of isRequired ? REQUIRED_FORMATS : OPTIONAL_FORMATS) {
-    const text = createLabelText(node, maxWidth);
+  for (const { maxWidth, clearance, prefersTwoLines } of isRequired
+    ? REQUIRED_FORMATS
+    : OPTIONAL_FORMATS) {
+    const text = createLabelText(node, maxWidth, prefersTwoLines);
     const candidates = DIRECTIONS.flatMap((direction, index) => {
       const box = getLabelBox(node, { text, direction });
       if (!obstacles.isFree(box) || !obstacles.hasClearance(box, clearance, node)) return [];

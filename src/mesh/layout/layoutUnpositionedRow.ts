@@ -9,7 +9,7 @@ export const UNPOSITIONED_ROW_HEIGHT = 57;
 const ROW_PADDING = 9;
 const NODE_GAP = 9;
 const MAX_NODE_RADIUS = 11;
-const MAX_LABEL_WIDTH = 76;
+const MAX_LABEL_WIDTH = 84;
 
 /** Lines up the devices without a known position, labelling as many as the width allows. */
 export function layoutUnpositionedRow(nodes: LayoutNode[], row: Box): void {

@@ -1,4 +1,5 @@
-import { maxBy } from 'es-toolkit/array';
+import { maxBy, sortBy } from 'es-toolkit/array';
+import { getLabelRank } from './findLabelPlacement';
 import { createSquare, FULL_TURN, getAngle, offsetPoint, type Point } from './geometry';
 import type { LayoutEdge, LayoutNode } from './GraphLayout';
 import { CHILD_SPACING, FIRST_RING_RADIUS, getOuterRadius, RING_SPACING } from './nodeMetrics';
@@ -56,7 +57,8 @@ export function placeChildren(
   obstacles: ObstacleIndex,
   nodeScale: number,
 ): boolean {
-  const pending = [...children];
+  // The first position is the center of the gap, which has the most room for a label.
+  const pending = sortBy(children, [getLabelRank]);
   for (let ringIndex = 0; ringIndex < MAX_RING_COUNT && pending.length > 0; ringIndex++) {
     const ringRadius = FIRST_RING_RADIUS + ringIndex * RING_SPACING;
     for (const position of listRingPositions(router, gap, ringRadius, children.length, nodeScale)) {

@@ -3,9 +3,6 @@ import type { LabelText } from './GraphLayout';
 
 const LINE_HEIGHT_EM = 1.25;
 
-/** A name wider than this share of the maximum is split, since two short lines fit more often. */
-const SINGLE_LINE_FRACTION = 0.84;
-
 /** Upper bounds of Inter SemiBold's advance widths, in em. */
 const WIDTHS_EM_BY_CHARACTER = new Map(
   Object.entries({
@@ -67,9 +64,9 @@ function splitAtWidth(text: string, maxWidthEm: number): string[] {
   return spaceIndex === -1 ? [text] : [text.slice(0, spaceIndex), text.slice(spaceIndex + 1)];
 }
 
-function breakLines(text: string, maxWidthEm: number): string[] {
+function breakLines(text: string, maxWidthEm: number, prefersTwoLines: boolean): string[] {
   const widthEm = estimateWidthEm(text);
-  if (widthEm <= maxWidthEm * SINGLE_LINE_FRACTION) return [text];
+  if (widthEm <= maxWidthEm && !prefersTwoLines) return [text];
   if (widthEm <= 2 * maxWidthEm) {
     const evenLines = splitEvenly(text);
     if (getWidestLineEm(evenLines) <= maxWidthEm) return evenLines;
@@ -78,8 +75,13 @@ function breakLines(text: string, maxWidthEm: number): string[] {
 }
 
 /** Breaks `text` into at most two lines of `maxWidth`, without measuring it on the screen. */
-export function wrapLabelText(text: string, fontSize: number, maxWidth: number): LabelText {
-  const lines = breakLines(text, maxWidth / fontSize);
+export function wrapLabelText(
+  text: string,
+  fontSize: number,
+  maxWidth: number,
+  prefersTwoLines = false,
+): LabelText {
+  const lines = breakLines(text, maxWidth / fontSize, prefersTwoLines);
   return {
     lines,
     fontSize,
