@@ -1,3 +1,4 @@
+import { LLM_FAILURES } from '../../src/services/llm/LlmClient';
 import type { Capture } from '../homes/Capture';
 
 /** The outcomes that the fakes can be scripted to give. */
@@ -8,20 +9,7 @@ export const FAKE_OPTIONS = {
   discovery: ['granted', 'permissionDenied', 'failed'],
   writeOutcome: ['success', 'refused', 'unreachable'],
   billingOutcome: ['success', 'cancelled', 'pending', 'storeUnreachable'],
-  llmOutcome: [
-    'success',
-    'keyRejected',
-    'quotaExceeded',
-    'rateLimited',
-    'modelNotFound',
-    'requestRejected',
-    'serviceUnavailable',
-    'timeout',
-    'offline',
-    'refused',
-    'truncated',
-    'invalidReply',
-  ],
+  llmOutcome: ['success', ...LLM_FAILURES.filter((failure) => failure !== 'cancelled')],
   disk: ['available', 'full'],
   /** `instant` also reports timeouts at once. `stalled` holds calls until the setting changes. */
   latency: ['instant', 'realistic', 'stalled'],

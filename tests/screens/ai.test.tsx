@@ -1,14 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { FAKE_API_KEYS } from '../../dev/fakes/fakeApiKeys';
 import { createOversizedHome } from '../../dev/homes/createOversizedHome';
-import { goBack, renderAiDiagnose, submitApiKey } from '../support/renderAiDiagnose';
-import { openMenuItem, pressControl, renderApp } from '../support/renderApp';
+import { renderAiDiagnose, submitApiKey } from '../support/renderAiDiagnose';
+import { openMenuItem, pressBack, pressControl, renderApp } from '../support/renderApp';
 
 const ANSWER_TEXT = 'Garage plug and Hall lamp barely hear each other.';
 
 async function submitModelId(text) {
-  fireEvent.changeText(screen.getByLabelText('Another model ID'), text);
-  await pressControl('Use this ID');
+  fireEvent.changeText(screen.getByLabelText(/^Type a model ID/), text);
+  await pressControl('Use ID');
 }
 
 describe('AI Diagnose', () => {
@@ -76,7 +76,7 @@ describe('AI Diagnose', () => {
     const { changeSettings } = await renderAiDiagnose();
     await changeSettings({ latency: 'stalled' });
     await pressControl('Analyze');
-    await goBack();
+    await pressBack();
 
     await changeSettings({ latency: 'instant' });
     await openMenuItem('AI Diagnose');
@@ -187,12 +187,12 @@ describe('Settings', () => {
 
   test('applies a new default model to AI Diagnose', async () => {
     await renderAiDiagnose();
-    await goBack();
+    await pressBack();
     await openMenuItem('Settings');
 
     await pressControl(/Default model/);
     await pressControl('gpt-6-luna', 'radio');
-    await goBack();
+    await pressBack();
     await openMenuItem('AI Diagnose');
 
     expect(screen.getByRole('button', { name: /^Model/ })).toHaveTextContent(/gpt-6-luna/);

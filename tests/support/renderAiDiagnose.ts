@@ -1,7 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { FAKE_API_KEYS } from '../../dev/fakes/fakeApiKeys';
 import { createCapture } from '../../dev/homes/createCapture';
-import { advanceTime, openMenuItem, pressControl, renderScannedApp } from './renderApp';
+import { openMenuItem, pressBack, pressControl, renderScannedApp } from './renderApp';
 
 const WEAK_LINK_HOME = createCapture({
   nodes: [
@@ -17,17 +17,6 @@ export async function submitApiKey(text) {
   await pressControl('Save');
 }
 
-/** Sends the event with which the native header's back button pops the top screen. */
-export async function goBack() {
-  const stackScreens = screen.UNSAFE_root.findAll(
-    ({ type, props }) => type === 'RNSScreen' && props.onDismissed,
-  );
-  await act(async () =>
-    stackScreens.at(-1).props.onDismissed({ nativeEvent: { dismissCount: 1 } }),
-  );
-  await advanceTime();
-}
-
 /** Opens AI Diagnose as a Pro user with an OpenAI key and a scan that has one weak link. */
 export async function renderAiDiagnose(fakeSettings = {}) {
   const app = await renderScannedApp({ tier: 'pro', capture: WEAK_LINK_HOME, ...fakeSettings });
@@ -35,7 +24,7 @@ export async function renderAiDiagnose(fakeSettings = {}) {
   await openMenuItem('Settings');
   await pressControl(/Add API key/);
   await submitApiKey(FAKE_API_KEYS.openai);
-  await goBack();
+  await pressBack();
   await openMenuItem('AI Diagnose');
   return { ...app, requestAnalysis };
 }

@@ -37,8 +37,8 @@ export const AI_SCENES: Scene[] = [
       await app.scrollToText('AI Diagnose');
       await takeScreenshot('saved-key');
       await app.tapControl(/^Default model/);
-      await app.fillField('Another model ID', 'gemini flash');
-      await app.tapControl('Use this ID');
+      await app.fillField(/^Type a model ID/, 'gemini flash');
+      await app.tapControl('Use ID');
       await takeScreenshot('invalid-model');
       await app.tapControl('Cancel');
       await app.tapControl('Delete key');

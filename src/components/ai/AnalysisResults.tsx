@@ -1,13 +1,10 @@
 import type { ReactElement } from 'react';
-import { describeAiFailure } from '../../format/describeAiFailure';
-import { formatTimePhrase } from '../../format/formatDate';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
 import type { Snapshot } from '../../mesh/model';
 import { type AiResultSummary, findLastAnswer } from '../../services/llm/AiResult';
-import { Callout } from '../ui/Callout';
-import { SectionHeading } from '../ui/SectionHeading';
+import { useAnnouncement } from '../actions/useAnnouncement';
 import { AnalysisProgress } from './AnalysisProgress';
 import { AnswerCard } from './AnswerCard';
+import { FailureNotice } from './FailureNotice';
 
 interface AnalysisResultsProps {
   results: AiResultSummary[];
@@ -21,23 +18,16 @@ export function AnalysisResults({
   snapshot,
   isAnalyzing,
 }: AnalysisResultsProps): ReactElement {
-  const navigation = useRootNavigation();
   const lastAttempt = isAnalyzing ? undefined : results[0];
   const lastAnswer = findLastAnswer(results);
-  const isKeyFailure =
-    lastAttempt?.failure === 'keyRejected' || lastAttempt?.failure === 'keyUnreadable';
-  const settingsAction = { label: 'Open Settings', onPress: () => navigation.navigate('Settings') };
+  useAnnouncement(lastAttempt?.status === 'done' ? 'The answer is ready' : null);
 
   return (
     <>
       {isAnalyzing && <AnalysisProgress />}
       {lastAttempt?.failure && (
         <>
-          <SectionHeading title={`Last tried ${formatTimePhrase(lastAttempt.createdAt)}`} />
-          <Callout
-            {...describeAiFailure(lastAttempt.failure, lastAttempt)}
-            action={isKeyFailure ? settingsAction : undefined}
-          />
+          <FailureNotice failure={lastAttempt.failure} result={lastAttempt} />
           {lastAttempt.responseText !== '' && (
             <AnswerCard title="Incomplete answer" result={lastAttempt} snapshot={snapshot} />
           )}

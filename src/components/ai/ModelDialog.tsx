@@ -41,10 +41,24 @@ export function ModelDialog({
       title={`${PROVIDER_NAMES[provider]} model`}
       actions={[
         { label: 'Cancel', onPress: onClose },
-        { label: 'Use this ID', onPress: submitText, isDisabled: isEmpty },
+        { label: 'Use ID', onPress: submitText, isDisabled: isEmpty },
       ]}
       onDismiss={isEmpty ? onClose : Keyboard.dismiss}
     >
+      {/* The field is first so that the keyboard covers neither it nor its error. */}
+      <TextField
+        label="Type a model ID, or choose below"
+        errorMessage={isInvalid ? INVALID_ID_MESSAGE : null}
+        value={text}
+        onChangeText={(nextText) => {
+          setText(nextText);
+          setIsInvalid(false);
+        }}
+        onSubmitEditing={submitText}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
       <View role="radiogroup" aria-label="Model">
         {union(BUILT_IN_MODELS[provider], [model]).map((option) => (
           <Touchable
@@ -63,19 +77,6 @@ export function ModelDialog({
           </Touchable>
         ))}
       </View>
-      <TextField
-        label="Another model ID"
-        errorMessage={isInvalid ? INVALID_ID_MESSAGE : null}
-        value={text}
-        onChangeText={(nextText) => {
-          setText(nextText);
-          setIsInvalid(false);
-        }}
-        onSubmitEditing={submitText}
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="done"
-      />
     </AppDialog>
   );
 }
