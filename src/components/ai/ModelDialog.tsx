@@ -49,7 +49,6 @@ export function ModelDialog({
       <TextField
         label="Type a model ID, or choose below"
         errorMessage={isInvalid ? INVALID_ID_MESSAGE : null}
-        value={text}
         onChangeText={(nextText) => {
           setText(nextText);
           setIsInvalid(false);

@@ -67,7 +67,6 @@ export function ApiKeyDialog({ onClose }: { onClose: () => void }): ReactElement
         label="API key"
         hint={`Create one in your ${PROVIDER_NAMES[provider]} developer account. It is sent only to ${PROVIDER_NAMES[provider]}.`}
         errorMessage={problem && ERROR_MESSAGES[problem]}
-        value={text}
         onChangeText={(nextText) => {
           setText(nextText);
           setProblem(null);

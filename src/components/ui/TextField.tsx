@@ -13,6 +13,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error'> {
   hint?: string;
 }
 
+/** In a dialog, omit `value`: a portal delivers props one render late, which moves the cursor. */
 export function TextField({
   label,
   errorMessage,
