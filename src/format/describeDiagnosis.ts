@@ -6,7 +6,7 @@ import { formatTimePhrase } from './formatDate';
 import { formatErrorRate } from './formatMeasurement';
 import { formatPlacement } from './formatPlacement';
 
-export interface Explanation {
+interface Explanation {
   tone: Tone;
   title: string;
   message: string;

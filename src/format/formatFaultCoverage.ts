@@ -17,7 +17,11 @@ export function formatFaultCoverage(devices: DeviceSnapshot[]): string {
   const unsupportedCount = unreported.filter(hasAnsweredInFull).length;
   return [
     formatSentence(accessories.length - unreported.length, 'reports no faults', 'report no faults'),
-    formatSentence(unsupportedCount, 'does not report faults', 'do not report faults'),
+    formatSentence(
+      unsupportedCount,
+      'does not report faults, and could still have one',
+      'do not report faults, and could still have one',
+    ),
     formatSentence(unreported.length - unsupportedCount, 'did not answer'),
   ]
     .filter(Boolean)

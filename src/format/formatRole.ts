@@ -38,7 +38,7 @@ const CONNECTION_LABELS: Record<NonNullable<DeviceSnapshot['connection']>, strin
 /** Returns null for a device that did not answer and whose role no table gives. */
 export function formatRoleOrConnection(device: DeviceSnapshot, graph: MeshGraph): string | null {
   const { category, connection, role, parentKey, reachable } = device;
-  if (category === 'homeOnly') return 'Home system only';
+  if (category === 'homeOnly') return 'Home system';
   if (category === 'matterWifi') return connection ? CONNECTION_LABELS[connection] : 'Matter';
   if (role !== 'unknown') return formatRole(device);
   const parent = graph.findDevice(parentKey);

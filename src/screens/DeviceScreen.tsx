@@ -21,7 +21,7 @@ export function DeviceScreen({ navigation, route }: RootScreenProps<'Device'>): 
       title={analysis ? 'No longer in this scan' : 'This scan could not be opened'}
       message={
         analysis
-          ? 'The latest scan did not find this device. It may have left your home or the mesh.'
+          ? 'The scan did not find this device. It may have left your home or the mesh.'
           : 'It may have been deleted.'
       }
     >

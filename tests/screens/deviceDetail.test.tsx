@@ -100,12 +100,26 @@ test('a weak hop is explained, and its action opens the router at the hop', asyn
   expect(screen.getByRole('heading', { name: 'Plug' })).toBeVisible();
 });
 
-test('"Show on graph" returns to the Graph tab', async () => {
+test('"Show on graph" highlights the path on the Graph tab', async () => {
   await renderDevice('Sensor');
 
   await pressControl('Show on graph');
 
   expect(screen.getByLabelText('Graph')).toBeSelected();
+  expect(screen.getByText('Likely path: 2 hops')).toBeVisible();
+});
+
+test('"Show on graph" returns to the saved scan that the device was opened from', async () => {
+  await renderScannedApp({ capture: createHome(), tier: 'pro' });
+  await pressControl('History');
+  await pressControl(/^Today, /);
+  await pressControl(/is the leader/);
+  await pressControl('Garage');
+
+  await pressControl('Show on graph');
+
+  expect(screen.queryByLabelText('Devices')).toBeNull();
+  expect(screen.getByText('Likely path: 1 hop')).toBeVisible();
 });
 
 test('a long neighbor list starts collapsed, and its rows open the named device', async () => {

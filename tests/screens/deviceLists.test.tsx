@@ -127,7 +127,9 @@ describe('Faults', () => {
 
     expect(screen.getByText('No faults or weak points found')).toBeVisible();
     expect(
-      screen.getByText('1 accessory reports no faults. 1 accessory does not report faults.'),
+      screen.getByText(
+        '1 accessory reports no faults. 1 accessory does not report faults, and could still have one.',
+      ),
     ).toBeVisible();
   });
 

@@ -1,4 +1,3 @@
-import { kebabCase } from 'es-toolkit/string';
 import type { AppPage } from '../../browser/AppPage';
 import { createScenario } from '../../homes/scenarios';
 import type { Scene } from '../Scene';
@@ -35,7 +34,7 @@ async function capturePages(
   name: string,
 ): Promise<void> {
   for (let pageNumber = 1; pageNumber <= MAX_PAGE_COUNT; pageNumber += 1) {
-    await takeScreenshot(`${kebabCase(name)}-${pageNumber}`);
+    await takeScreenshot(`${name.toLowerCase().replaceAll(' ', '-')}-${pageNumber}`);
     if (!(await scrollPage(app))) return;
   }
 }

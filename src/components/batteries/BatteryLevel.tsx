@@ -11,19 +11,18 @@ export function BatteryLevel({ percent }: { percent: number }): ReactElement {
   const backgroundColor = tones[isLow ? 'error' : 'success'].stroke;
   return (
     <View style={styles.level}>
+      <AppText variant="bodyStrong" tone={isLow ? 'error' : undefined}>
+        {formatPercent(percent)}
+      </AppText>
       <View style={[styles.track, { backgroundColor: colors.divider }]}>
         <View style={[styles.fill, { width: `${percent}%`, backgroundColor }]} />
       </View>
-      <AppText variant="bodyStrong" tone={isLow ? 'error' : undefined} style={styles.percent}>
-        {formatPercent(percent)}
-      </AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  level: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  track: { width: 56, borderRadius: 4, overflow: 'hidden' },
-  fill: { height: 8, borderRadius: 4 },
-  percent: { minWidth: 44, textAlign: 'right' },
+  level: { alignItems: 'flex-end', gap: 5 },
+  track: { width: 60, marginBottom: 5, borderRadius: 4, overflow: 'hidden' },
+  fill: { height: 8 },
 });

@@ -13,7 +13,7 @@ function NoFaultRow({ device }: { device: DeviceSnapshot }): ReactElement {
       icon="help"
       iconTone="neutral"
       title={hasAnsweredInFull(device) ? 'Does not report faults' : 'No response'}
-      subtitle="It may or may not have one."
+      subtitle="It could still have one."
     />
   );
 }

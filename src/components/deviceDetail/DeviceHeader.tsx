@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { getDeviceIcon } from '../../constants/icons';
+import { FontFamily } from '../../constants/typography';
 import { describeStatus } from '../../format/describeStatus';
 import { formatTimePhrase } from '../../format/formatDate';
 import { formatMilliseconds } from '../../format/formatMeasurement';
@@ -50,9 +51,7 @@ export function DeviceHeader({ device, analysis, scanId }: DeviceSectionProps): 
           {device.rloc16 !== null && (
             <>
               {' · '}
-              <AppText variant="mono" color="secondaryText">
-                {formatRloc16(device.rloc16)}
-              </AppText>
+              <Text style={styles.address}>{formatRloc16(device.rloc16)}</Text>
             </>
           )}
         </AppText>
@@ -69,6 +68,7 @@ export function DeviceHeader({ device, analysis, scanId }: DeviceSectionProps): 
 }
 
 const styles = StyleSheet.create({
+  address: { fontFamily: FontFamily.mono },
   status: {
     flexDirection: 'row',
     flexWrap: 'wrap',

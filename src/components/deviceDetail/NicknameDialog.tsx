@@ -55,7 +55,6 @@ export function NicknameDialog({ device, onClose }: NicknameDialogProps): ReactE
   return (
     <AppDialog
       title="Set nickname"
-      message={`Meshglass shows it in place of “${device.name}”. Other apps do not see it.`}
       actions={[
         ...(device.nickname === null ? [] : [removeAction]),
         { label: 'Cancel', isDisabled: isSaving, onPress: onClose },
@@ -69,8 +68,9 @@ export function NicknameDialog({ device, onClose }: NicknameDialogProps): ReactE
       <TextField
         autoFocus
         label="Nickname"
+        placeholder={device.name}
         value={text}
-        hint={`Up to ${MAX_NICKNAME_LENGTH} characters`}
+        hint={`Up to ${MAX_NICKNAME_LENGTH} characters. Shown only in Meshglass.`}
         errorMessage={formatLengthError(text) ?? submitError}
         enterKeyHint="done"
         submitBehavior="submit"

@@ -82,6 +82,6 @@ const styles = StyleSheet.create({
     columnGap: 8,
     paddingVertical: 6,
   },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: '60%' },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: '62%' },
   chevron: { width: 24, alignItems: 'flex-end', justifyContent: 'center' },
 });

@@ -3,7 +3,7 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useStartScan } from '../../hooks/useStartScan';
 import type { Callout } from '../ui/Callout';
 
-export type CalloutAction = ComponentProps<typeof Callout>['action'];
+type CalloutAction = ComponentProps<typeof Callout>['action'];
 
 /** A saved scan has no such action, because a new scan would not change what it shows. */
 export function useRescanAction(scanId: string | undefined): CalloutAction {

@@ -47,13 +47,20 @@ export function DeviceRow({ device, analysis }: DeviceRowProps): ReactElement {
           ),
         }
       : { trailing: <StatusPill {...status} /> };
+  const lastKnownRole = formatLastKnownRole(device);
+  // A dated role is too long to share a line with the status.
+  const textProps = lastKnownRole
+    ? { note: joinDetails([device.room, lastKnownRole]) }
+    : {
+        subtitle: joinDetails([device.room, formatRoleOrConnection(device, graph)]),
+        note: isWeakPoint ? 'Possible weak point' : null,
+      };
   return (
     <ListRow
       icon={device.role === 'leader' ? 'crown' : getDeviceIcon(device)}
       iconTone={getIconTone(device, isWeakPoint)}
       title={getDisplayName(device)}
-      subtitle={joinDetails([device.room, formatRoleOrConnection(device, graph)])}
-      note={isWeakPoint ? 'Possible weak point' : formatLastKnownRole(device)}
+      {...textProps}
       {...trailingProps}
       onPress={() => openDevice(device)}
     />

@@ -6,8 +6,6 @@ import { useTheme } from '../../hooks/useTheme';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 
-const LABEL = 'Search by name or room';
-
 interface SearchFieldProps {
   query: string;
   onChange: (query: string) => void;
@@ -20,8 +18,8 @@ export function SearchField({ query, onChange }: SearchFieldProps): ReactElement
       <Icon name="magnify" color={colors.secondaryText} size={22} />
       <TextInput
         role="searchbox"
-        aria-label={LABEL}
-        placeholder={LABEL}
+        aria-label="Search by name or room"
+        placeholder="Name or room"
         placeholderTextColor={colors.secondaryText}
         selectionColor={colors.primary}
         value={query}

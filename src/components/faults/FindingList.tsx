@@ -12,7 +12,7 @@ import { EmptyState } from '../ui/EmptyState';
 import { Footnote } from '../ui/Footnote';
 import { GroupedList, type ListGroup } from '../ui/GroupedList';
 import { FindingItem } from './FindingItem';
-import { NetworkCallout } from './NetworkCallout';
+import { NetworkCallouts } from './NetworkCallouts';
 
 function createGroups(findings: Findings): ListGroup<Finding>[] {
   return [
@@ -51,7 +51,7 @@ export function FindingList({ analysis }: { analysis: ScanAnalysis }): ReactElem
   }
   return (
     <GroupedList
-      header={findings.networkProblem && <NetworkCallout problem={findings.networkProblem} />}
+      header={<NetworkCallouts findings={findings} />}
       groups={createGroups(findings)}
       getItemKey={getFindingKey}
       renderItem={(finding) => <FindingItem finding={finding} />}

@@ -1,5 +1,6 @@
 import type { DeviceSnapshot, WeakPoint } from '../model';
 import type { Diagnosis } from './diagnoseDevices';
+import type { NetworkNotice } from './findNetworkNotices';
 
 export interface WeakPointFinding {
   kind: 'weakPoint';
@@ -29,10 +30,9 @@ interface FaultFinding {
 
 export type Finding = WeakPointFinding | DiagnosisFinding | FaultFinding;
 
-export type NetworkProblem = 'down' | 'split';
-
 export interface Findings {
-  networkProblem: NetworkProblem | null;
+  isNetworkDown: boolean;
+  splitNetworks: NetworkNotice[];
   unanswered: DiagnosisFinding[];
   weakPoints: WeakPointFinding[];
   faults: FaultFinding[];
@@ -43,9 +43,8 @@ export interface Findings {
 
 /** Counts what needs action. A network that is down is already counted through its devices. */
 export function countFindings(findings: Findings): number {
-  const { networkProblem, unanswered, weakPoints, faults, unreliable } = findings;
-  const splitCount = networkProblem === 'split' ? 1 : 0;
-  return splitCount + unanswered.length + weakPoints.length + faults.length + unreliable.length;
+  const { splitNetworks, unanswered, weakPoints, faults, unreliable } = findings;
+  return [splitNetworks, unanswered, weakPoints, faults, unreliable].flat().length;
 }
 
 /** Unique within one list of `Findings`. */

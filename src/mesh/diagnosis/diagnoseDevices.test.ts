@@ -1,7 +1,7 @@
 import { analyzeMesh } from '../../../tests/support/analyzeMesh';
+import { createNeighborRow } from '../../../tests/support/scriptedMesh';
 
 const SECONDS_PER_DAY = 86_400;
-const SENSOR_ADDRESS = '1200000000000001';
 
 /** Hub (border router) - Plug (router) - Sensor (sleepy child), and Lamp (router) on the hub. */
 function createHome({ sensor = {}, plug = {}, lamp = {}, plugQuality = 3, extraNodes = [] } = {}) {
@@ -10,7 +10,7 @@ function createHome({ sensor = {}, plug = {}, lamp = {}, plugQuality = 3, extraN
       { name: 'Hub', rloc16: 0x0400, type: 'borderRouter' },
       { name: 'Plug', rloc16: 0x0800, ...plug },
       { name: 'Lamp', rloc16: 0x0c00, ...lamp },
-      { name: 'Sensor', rloc16: 0x0801, extAddress: SENSOR_ADDRESS, ...sensor },
+      { name: 'Sensor', rloc16: 0x0801, ...sensor },
       ...extraNodes,
     ],
     routerLinks: [
@@ -61,7 +61,7 @@ describe('an accessory that did not answer', () => {
     [59, 'attachedButUnresponsive'],
     [60, 'unknown'],
   ])("with an Age of %i s in its parent's table is %s", async (ageSec, expectedCause) => {
-    const childRow = { 0: BigInt(`0x${SENSOR_ADDRESS}`).toString(), 1: ageSec, 2: 0x0801 };
+    const childRow = createNeighborRow({ name: 'Sensor', rloc16: 0x0801, ageSec });
 
     const diagnosis = await diagnoseSensor(
       {},

@@ -1,7 +1,7 @@
 import { mergeCaptures } from '../../../dev/homes/Capture';
 import { createCapture } from '../../../dev/homes/createCapture';
 import { scanCapture } from '../../../dev/replay/scanCapture';
-import { listNames } from '../../../tests/support/analyzeMesh';
+import { getNames } from '../../../tests/support/analyzeMesh';
 import { findNetworkNotices } from './findNetworkNotices';
 
 function createPartition(room, identifiers = {}) {
@@ -29,7 +29,7 @@ test.each([
 
   const notices = findNetworkNotices(snapshot).map((notice) => ({
     kind: notice.kind,
-    hubNames: notice.segments.map(({ borderRouters }) => listNames(borderRouters)).sort(),
+    hubNames: notice.segments.map(({ borderRouters }) => getNames(borderRouters)).sort(),
   }));
 
   expect(notices).toEqual([{ kind, hubNames: [['Attic hub'], ['Hall hub']] }]);

@@ -1,4 +1,5 @@
-import { analyzeMesh, getDeviceByName } from '../../../tests/support/analyzeMesh';
+import { analyzeMesh } from '../../../tests/support/analyzeMesh';
+import { findDevice } from '../../../tests/support/scriptedMesh';
 import { findLikelyPath } from './likelyPaths';
 
 const HUB = { name: 'Hub', rloc16: 0x0400, type: 'borderRouter' };
@@ -14,7 +15,7 @@ async function findPath(deviceName, script) {
   const { hops, reachesBorderRouter } = findLikelyPath(
     analysis.graph,
     analysis.uplinks,
-    getDeviceByName(analysis, deviceName),
+    findDevice(analysis.snapshot, deviceName),
   );
   return { names: hops.map(({ target }) => target.name), reachesBorderRouter };
 }

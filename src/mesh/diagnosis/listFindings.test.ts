@@ -102,5 +102,5 @@ test.each([
 test('reports a split network', async () => {
   const { findings } = analyzeSnapshot(await scanSimulatedCapture('split-partition'));
 
-  expect(findings.networkProblem).toBe('split');
+  expect(findings.splitNetworks).toHaveLength(1);
 });

@@ -4,15 +4,10 @@ import { sortByName } from '../lists/sortByName';
 import type { DeviceSnapshot, Link, WeakPoint } from '../model';
 import type { ScanAnalysis } from './analyzeSnapshot';
 import { type Diagnosis, isNetworkDown } from './diagnoseDevices';
-import type { DiagnosisFinding, Findings, NetworkProblem, WeakPointFinding } from './Findings';
+import type { DiagnosisFinding, Findings, WeakPointFinding } from './Findings';
 import { findDisconnectedDevices } from './outageImpact';
 
 type DiagnosedScan = Omit<ScanAnalysis, 'findings'>;
-
-function findNetworkProblem({ graph, networkNotices }: DiagnosedScan): NetworkProblem | null {
-  if (isNetworkDown(graph.devices)) return 'down';
-  return networkNotices.some(({ kind }) => kind === 'split') ? 'split' : null;
-}
 
 function findWeakLink({ graph }: DiagnosedScan, weakPoint: WeakPoint): Link | undefined {
   const { deviceKey, peerKey } = weakPoint;
@@ -69,7 +64,7 @@ function createDiagnosisFindings(
 
 /** Lists what may be wrong in a home, with each weak hop and error rate mentioned once. */
 export function listFindings(analysis: DiagnosedScan): Findings {
-  const { snapshot, diagnoses } = analysis;
+  const { snapshot, diagnoses, networkNotices } = analysis;
   const devices = sortByName(snapshot.devices);
   const [redundantWeakPoints, weakPoints] = partition(
     snapshot.weakPoints,
@@ -89,7 +84,8 @@ export function listFindings(analysis: DiagnosedScan): Findings {
     createWeakPointFinding(analysis, weakPoint);
 
   return {
-    networkProblem: findNetworkProblem(analysis),
+    isNetworkDown: isNetworkDown(devices),
+    splitNetworks: networkNotices.filter(({ kind }) => kind === 'split'),
     unanswered: createDiagnosisFindings(unanswered),
     weakPoints: weakPoints.map(createFinding),
     faults: devices

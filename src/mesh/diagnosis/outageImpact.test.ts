@@ -1,4 +1,5 @@
-import { analyzeMesh, getDeviceByName, listNames } from '../../../tests/support/analyzeMesh';
+import { analyzeMesh, getNames } from '../../../tests/support/analyzeMesh';
+import { findDevice } from '../../../tests/support/scriptedMesh';
 import { scanSimulatedCapture } from '../../../tests/support/simulatedCaptures';
 import { analyzeSnapshot } from './analyzeSnapshot';
 import { findOutageImpact } from './outageImpact';
@@ -6,11 +7,11 @@ import { findOutageImpact } from './outageImpact';
 function findImpactNames(analysis, routerName) {
   const { children, disconnectedDevices } = findOutageImpact(
     analysis.graph,
-    getDeviceByName(analysis, routerName),
+    findDevice(analysis.snapshot, routerName),
   );
   return {
-    children: listNames(children).sort(),
-    disconnected: disconnectedDevices && listNames(disconnectedDevices).sort(),
+    children: getNames(children).sort(),
+    disconnected: disconnectedDevices && getNames(disconnectedDevices).sort(),
   };
 }
 

@@ -1,4 +1,4 @@
-import { listNames } from '../../../tests/support/analyzeMesh';
+import { getNames } from '../../../tests/support/analyzeMesh';
 import { createDevice } from '../../../tests/support/createDevice';
 import { groupDevices } from './groupDevices';
 
@@ -23,7 +23,7 @@ test('sorts a group by displayed name, with numbers in numeric order', () => {
     createDevice('Plug', { nickname: 'Attic' }),
   ]);
 
-  expect(listNames(group.devices)).toEqual(['Plug', 'lamp 2', 'Lamp 10']);
+  expect(getNames(group.devices)).toEqual(['Plug', 'lamp 2', 'Lamp 10']);
 });
 
 test('starts a group with its unanswered devices, then its border routers', () => {
@@ -33,5 +33,5 @@ test('starts a group with its unanswered devices, then its border routers', () =
     createDevice('Sensor', { reachable: false }),
   ]);
 
-  expect(listNames(group.devices)).toEqual(['Sensor', 'Hub', 'Blind']);
+  expect(getNames(group.devices)).toEqual(['Sensor', 'Hub', 'Blind']);
 });

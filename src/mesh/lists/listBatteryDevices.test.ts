@@ -1,4 +1,4 @@
-import { listNames } from '../../../tests/support/analyzeMesh';
+import { getNames } from '../../../tests/support/analyzeMesh';
 import { createDevice } from '../../../tests/support/createDevice';
 import { listBatteryDevices } from './listBatteryDevices';
 
@@ -27,7 +27,7 @@ test.each([
     { reachable: false, lastKnownState: { role: 'sleepyEndDevice', batteryPercent: null } },
   ],
 ])('lists %s as unknown', (_description, fields) => {
-  expect(listNames(listBatteryDevices([createDevice('Sensor', fields)], 'unknown'))).toEqual([
+  expect(getNames(listBatteryDevices([createDevice('Sensor', fields)], 'unknown'))).toEqual([
     'Sensor',
   ]);
 });

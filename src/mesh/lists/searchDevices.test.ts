@@ -1,4 +1,4 @@
-import { listNames } from '../../../tests/support/analyzeMesh';
+import { getNames } from '../../../tests/support/analyzeMesh';
 import { createDevice } from '../../../tests/support/createDevice';
 import { searchDevices } from './searchDevices';
 
@@ -20,5 +20,5 @@ test.each([
   ['null', []],
   ['   ', ['Plug (left)', 'Child 0x1049', "Zoe's lamp"]],
 ])('the query %j matches %j', (query, expected) => {
-  expect(listNames(searchDevices(DEVICES, query))).toEqual(expected);
+  expect(getNames(searchDevices(DEVICES, query))).toEqual(expected);
 });
