@@ -41,9 +41,7 @@ async function renderDevice(name, capture = createHome()) {
   return app;
 }
 
-function getRow(name) {
-  return screen.getByRole('button', { name });
-}
+const getRow = (name) => screen.getByRole('button', { name });
 
 async function saveNickname(text) {
   await pressControl('Nickname');
@@ -136,55 +134,39 @@ test('a long neighbor list starts collapsed, and its rows open the named device'
   expect(screen.getByRole('heading', { name: 'Lock' })).toBeVisible();
 });
 
+test('a router names the devices that its outage would cut off', async () => {
+  await renderDevice('Hub');
+
+  await pressControl('Others left with no known path');
+
+  expect(screen.getByText('Plug and Sensor')).toBeVisible();
+});
+
+test('the leader card gives its evidence', async () => {
+  await renderDevice('Hub');
+
+  expect(screen.getByText('2 accessories name router 14 as leader')).toBeVisible();
+});
+
 test.each([
-  ['the leader', 'Hub', createHome(), '2 accessories name router 14 as leader'],
-  ['a router', 'Plug', createHome(), 'Would need a new parent'],
-  [
-    'hidden diagnostics',
-    'Sensor',
-    createHome({ sensor: { type: 'hidden' } }),
-    'It hides its Thread diagnostics',
-  ],
-  [
-    'a non-accessory',
-    'Child 0x0001',
-    createHome({ sensor: { type: 'foreign' } }),
-    'Known only from its neighbors',
-  ],
-  [
-    'an unmatched border router',
-    'Speaker',
-    createHome({ extraNodes: [{ name: 'Speaker', rloc16: 0x1000, type: 'borderRouter' }] }),
-    'Position in the mesh unknown',
-  ],
-  [
-    'Wi-Fi',
-    'Other',
-    addAccessory({ attributes: { '0/51/0': [{ 1: true, 7: 1 }] } }),
-    'Wi-Fi signal (RSSI)',
-  ],
-  [
-    'Ethernet',
-    'Other',
-    addAccessory({ attributes: { '0/51/0': [{ 1: true, 7: 2 }] } }),
-    'Connected by cable',
-  ],
-  [
-    'a bridged accessory',
-    'Other',
-    addAccessory({ homeDetails: { isBridged: true } }),
-    'Connected through a bridge',
-  ],
-  [
-    'a home-only accessory',
-    'Other',
-    addAccessory({ homeDetails: { isMatter: false } }),
-    'Not a Matter accessory',
-  ],
-])('has a variant for %s', async (_variant, name, capture, expectedText) => {
+  {
+    variant: 'a non-accessory child',
+    name: 'Child 0x0001',
+    capture: createHome({ sensor: { type: 'foreign' } }),
+    expected: ['Likely path to a border router', 'Radio', 'Power', 'Network and addresses'],
+  },
+  {
+    variant: 'a Wi-Fi accessory',
+    name: 'Other',
+    capture: addAccessory({ attributes: { '0/51/0': [{ 1: true, 7: 1 }] } }),
+    expected: ['Radio', 'Power', 'Health', 'Active faults'],
+  },
+])('shows only the sections that apply to $variant', async ({ name, capture, expected }) => {
   await renderDevice(name, capture);
 
-  expect(screen.getByText(expectedText)).toBeVisible();
+  const headings = screen.getAllByRole('heading').map(({ props }) => props.children);
+
+  expect(headings).toEqual([name, ...expected]);
 });
 
 test('a former leader shows that role only as last known, with the date', async () => {

@@ -1,4 +1,5 @@
 import type { AppPage } from '../../browser/AppPage';
+import { createCapture } from '../../homes/createCapture';
 import { createScenario } from '../../homes/scenarios';
 import type { Scene } from '../Scene';
 
@@ -94,6 +95,11 @@ export const DEVICE_SCENES: Scene[] = [
       await takeScreenshot('none-low');
       await app.tapControl('Unknown', 'radio');
       await takeScreenshot('none-unknown');
+      await app.changeSettings({
+        capture: createCapture({ nodes: [{ name: 'Plug', rloc16: 0 }] }),
+      });
+      await app.runScan();
+      await takeScreenshot('no-batteries');
     },
   },
   createDetailScene('thread', ['demo'], ['Garage door sensor', 'Garage plug', 'Bedroom radiator']),

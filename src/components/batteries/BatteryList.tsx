@@ -25,6 +25,10 @@ const TITLES_BY_FILTER: Record<BatteryFilter, string> = {
 export function BatteryList({ devices }: { devices: DeviceSnapshot[] }): ReactElement {
   const startScan = useStartScan();
   const [filter, setFilter] = useState<BatteryFilter>('all');
+  if (listBatteryDevices(devices, 'all').length === 0) {
+    return <EmptyState {...describeEmptyBatteryList('all', 0)} />;
+  }
+
   const items = listBatteryDevices(devices, filter);
   return (
     <>

@@ -22,7 +22,7 @@ interface CollapsibleListProps {
 
 /** A counted row of a card that expands into a list. A long list starts collapsed. */
 export function CollapsibleList(props: CollapsibleListProps): ReactElement {
-  const { label, rows, emptyText = 'None known', summary, explanation } = props;
+  const { label, rows, emptyText = 'None', summary, explanation } = props;
   const { colors } = useTheme();
   const [isExpanded, setIsExpanded] = useState(rows.length <= MAX_INITIALLY_EXPANDED_ROW_COUNT);
   if (rows.length === 0) return <ValueRow label={label} value={emptyText} />;

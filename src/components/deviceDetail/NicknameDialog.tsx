@@ -70,7 +70,7 @@ export function NicknameDialog({ device, onClose }: NicknameDialogProps): ReactE
         label="Nickname"
         placeholder={device.name}
         value={text}
-        hint={`Up to ${MAX_NICKNAME_LENGTH} characters. Shown only in Meshglass.`}
+        hint={`Up to ${MAX_NICKNAME_LENGTH} characters. Its name in other apps does not change.`}
         errorMessage={formatLengthError(text) ?? submitError}
         enterKeyHint="done"
         submitBehavior="submit"

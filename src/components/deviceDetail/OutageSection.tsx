@@ -21,11 +21,12 @@ export function OutageSection({
   if (!isRouter(device)) return null;
   const { children, disconnectedDevices } = findOutageImpact(analysis.graph, device);
 
-  function renderList(label: string, devices: DeviceSnapshot[]): ReactElement {
+  function renderList(label: string, devices: DeviceSnapshot[], emptyText?: string): ReactElement {
     const sortedDevices = sortByName(devices);
     return (
       <CollapsibleList
         label={label}
+        emptyText={emptyText}
         summary={formatDeviceNames(sortedDevices)}
         rows={sortedDevices.map((dependent) => (
           <ListRow
@@ -39,14 +40,15 @@ export function OutageSection({
     );
   }
 
+  const hasNeighborTable = (device.neighbors ?? []).length > 0;
   const caveats = [
-    (device.neighbors ?? []).length === 0 && 'It does not list its children, so it may have more.',
+    !hasNeighborTable && 'It does not list its children, so some may be missing.',
     !disconnectedDevices &&
       'This scan does not show enough paths to tell what else would be cut off.',
   ];
   return (
     <Section title="If this router goes offline" footnote={caveats.filter(Boolean).join(' ')}>
-      {renderList('Would need a new parent', children)}
+      {renderList('Would need a new parent', children, hasNeighborTable ? 'None' : 'None known')}
       {disconnectedDevices && renderList('Others left with no known path', disconnectedDevices)}
     </Section>
   );

@@ -1,7 +1,7 @@
 import { partition } from 'es-toolkit/array';
 import { getPeerKey } from '../links';
 import { sortByName } from '../lists/sortByName';
-import type { DeviceSnapshot, Link, WeakPoint } from '../model';
+import type { Link, WeakPoint } from '../model';
 import type { ScanAnalysis } from './analyzeSnapshot';
 import { type Diagnosis, isNetworkDown } from './diagnoseDevices';
 import type { DiagnosisFinding, Findings, WeakPointFinding } from './Findings';
