@@ -16,7 +16,7 @@ export type ValidationError =
   | { type: 'notNumber' | 'thousandsSeparator' | 'range' | 'resolution'; control: NumberControl }
   | { type: 'deadband'; control: NumberControl; deadband: Deadband; otherValue: number };
 
-export type DraftResolution = { value: SettingValue } | { error: ValidationError };
+type DraftResolution = { value: SettingValue } | { error: ValidationError };
 
 export function isSpecialValue({ specialOptions }: NumberControl, draft: Draft): boolean {
   return specialOptions.some(({ value }) => value === draft);

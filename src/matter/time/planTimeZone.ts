@@ -1,7 +1,7 @@
 import { millisecondsInWeek } from 'date-fns/constants';
 
 /** Returns a zone's total offset from UTC at an instant, in seconds. */
-export type UtcOffsetLookup = (unixMs: number) => number;
+type UtcOffsetLookup = (unixMs: number) => number;
 
 export interface OffsetPeriod {
   offsetSec: number;
@@ -12,7 +12,7 @@ export interface OffsetPeriod {
 }
 
 /** A node's local time is UTC plus `zoneOffsetSec` plus the offset of the current DST period. */
-export interface TimeZonePlan {
+interface TimeZonePlan {
   zoneOffsetSec: number;
   dstPeriods: OffsetPeriod[];
 }
