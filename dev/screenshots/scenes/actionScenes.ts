@@ -9,7 +9,10 @@ function createDeviceScene(name: string, deviceName: string, run: Scene['run']):
     name: `action-${name}`,
     run: async (app, takeScreenshot) => {
       await app.runScan();
-      await app.tapGraphNode(deviceName);
+      // The graph has no node for an accessory that is not on Thread.
+      await app.openTab('Devices');
+      await app.fillField(/^Search/, deviceName);
+      await app.tapControl(new RegExp(`^${deviceName}`));
       await run(app, takeScreenshot);
     },
   };
@@ -70,6 +73,17 @@ export const ACTION_SCENES: Scene[] = [
       await app.findControl(/^Router 0x\w+, Leader/).tap({ force: true });
       await app.findControl('Nickname').tap({ force: true });
       await takeScreenshot('tooltip');
+    },
+  },
+  {
+    name: 'action-read-only',
+    settings: { tier: 'pro' },
+    run: async (app, takeScreenshot) => {
+      await app.runScan();
+      await app.tapControl(/^History/);
+      await app.tapControl(/^Today/);
+      await app.tapGraphNode('Hall motion');
+      await takeScreenshot('idle');
     },
   },
 
