@@ -5,6 +5,7 @@ import { describe, test } from 'node:test';
 import kotlin from '@ast-grep/lang-kotlin';
 import swift from '@ast-grep/lang-swift';
 import { parse, registerDynamicLanguage } from '@ast-grep/napi';
+import { HOME_ERROR_CODES } from '../../src/services/home/HomeError';
 import { PROJECT_DIRECTORY } from './runExpoTool';
 
 const LANGUAGES = [
@@ -65,3 +66,12 @@ for (const { language, directory, extension, invalidSource } of LANGUAGES) {
     });
   });
 }
+
+test('Swift declares every home error code except platformUnsupported', () => {
+  const source = readSource('modules/home-gateway/ios/GatewayError.swift');
+
+  assert.deepEqual(
+    listCaptures(source, /case (\w+)/g),
+    HOME_ERROR_CODES.filter((code) => code !== 'platformUnsupported'),
+  );
+});

@@ -30,17 +30,18 @@ export interface NativeAccessory {
   batteryLevel?: number;
 }
 
-/** An `NSError` from HomeKit or Matter. */
-export interface FrameworkError {
-  domain: string;
-  code: number;
+/** A rejection, or the `error` of a response. */
+export interface NativeError {
+  /** A `HomeErrorCode`, unless Expo itself rejected the call. */
+  code: string;
   message: string;
+  matterStatus?: number;
   clusterStatus?: number;
 }
 
 /** Expo gives a rejection only a code and a message, so a framework's error arrives as a value. */
 export interface NativeResponse {
-  error?: FrameworkError;
+  error?: NativeError;
 }
 
 /** The result for one path. Its `error` concerns that path alone. */
@@ -62,7 +63,7 @@ interface DataRequest {
   dataValueJson: string;
 }
 
-/** The functions of `modules/home-gateway`. The `code` of a rejection is a `HomeErrorCode`. */
+/** The functions of `modules/home-gateway`. */
 export interface HomeGatewayModule {
   listAccessories: () => Promise<NativeAccessory[]>;
   readBatteryLevel: (accessoryId: string) => Promise<NativeResponse & { batteryLevel?: number }>;

@@ -3,7 +3,7 @@ import { mapKeys } from 'es-toolkit/object';
 import type { BorderRouterService } from '../../../matter/decodeBorderRouter';
 import { getHomeErrorCode } from '../HomeError';
 import type { HomeGatewayModule } from './HomeGatewayModule';
-import { throwHomeError } from './nativeErrors';
+import { throwHomeError } from './throwHomeError';
 
 /** A service can be reported once per interface, and DNS-SD keys are case-insensitive. */
 function normalizeServices(services: BorderRouterService[]): BorderRouterService[] {

@@ -3,14 +3,14 @@ import { browseBorderRouters } from './browseBorderRouters';
 import { encodeDataValue } from './dataValues';
 import type { HomeGatewayModule, MatterResponse } from './HomeGatewayModule';
 import { listAccessories } from './listAccessories';
-import { convertFrameworkError, throwHomeError } from './nativeErrors';
 import { readAttributes } from './readAttributes';
+import { throwHomeError } from './throwHomeError';
 
 /** A refusal can be the error of the whole call or of one entry. */
 async function requireSuccess(call: Promise<Partial<MatterResponse>>): Promise<void> {
   const response = await call.catch(throwHomeError);
   const error = response.error ?? response.entries?.find((entry) => entry.error)?.error;
-  if (error) throw convertFrameworkError(error);
+  if (error) throwHomeError(error);
 }
 
 export function createModuleTransport(nativeModule: HomeGatewayModule): HomeTransport {

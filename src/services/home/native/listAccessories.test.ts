@@ -60,10 +60,7 @@ test.each([0, 40])('replaces the cached battery level with a read of %i', async 
 
 test.each([
   ['is rejected', () => Promise.reject(new Error('No response'))],
-  [
-    'returns an error',
-    async () => ({ batteryLevel: 0, error: { domain: 'HMErrorDomain', code: 4 } }),
-  ],
+  ['returns an error', async () => ({ batteryLevel: 0, error: { code: 'unreachable' } })],
   ['is out of range', async () => ({ batteryLevel: 255 })],
 ])('keeps the cached battery level when the read %s', async (_name, readBatteryLevel) => {
   const sensor = await listSensor({ batteryLevel: 80 }, readBatteryLevel);

@@ -4,7 +4,7 @@ import { type Accessory, isMatterNode } from '../../../mesh/readings';
 import { findMatterRole } from './findMatterRole';
 import type { HomeGatewayModule, NativeAccessory } from './HomeGatewayModule';
 import { findHomeKitKind, hasBattery, hasBatteryLevel } from './homeKitTypes';
-import { throwHomeError } from './nativeErrors';
+import { throwHomeError } from './throwHomeError';
 
 /** A later answer still updates HomeKit's cache, which the next listing returns. */
 const BATTERY_TIMEOUT_MS = 1500;

@@ -1,9 +1,9 @@
 import { parseAttributePath } from '../../../matter/attributes';
 import { readAttributes } from './readAttributes';
 
-const GENERAL_ERROR = { domain: 'MTRErrorDomain', code: 1 };
+const GENERAL_ERROR = { code: 'failed' };
 
-const createStatusError = (code) => ({ domain: 'MTRInteractionErrorDomain', code });
+const createStatusError = (matterStatus) => ({ code: 'refused', matterStatus });
 const createInteger = (value) => ({ type: 'UnsignedInteger', value: String(value) });
 const createList = (...values) => ({
   type: 'Array',
@@ -83,7 +83,7 @@ test('rejects when a read without a wildcard fails too', async () => {
 });
 
 test('does not repeat a wildcard read that timed out', async () => {
-  const nativeModule = createModule({}, { domain: 'MTRErrorDomain', code: 9 });
+  const nativeModule = createModule({}, { code: 'timeout' });
 
   await expect(readPowerSource(nativeModule)).rejects.toMatchObject({ code: 'timeout' });
   expect(nativeModule.readAttributes.mock.calls).toEqual([[{ accessoryId: 'a1', clusterId: 47 }]]);

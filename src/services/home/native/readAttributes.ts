@@ -5,9 +5,9 @@ import { MatterStatus } from '../../../matter/statusCodes';
 import type { ReadPath } from '../HomeTransport';
 import { decodeDataValue } from './dataValues';
 import type { HomeGatewayModule, MatterEntry } from './HomeGatewayModule';
-import { convertFrameworkError, throwHomeError } from './nativeErrors';
+import { throwHomeError } from './throwHomeError';
 
-const ABSENT_PATH_STATUSES: (number | null)[] = [
+const ABSENT_PATH_STATUSES: (number | undefined)[] = [
   MatterStatus.unsupportedEndpoint,
   MatterStatus.unsupportedCluster,
   MatterStatus.unsupportedAttribute,
@@ -67,14 +67,13 @@ export function readAttributes(
 
   async function readPath(path: ReadPath): Promise<AttributeMap> {
     const request = { accessoryId, ...path };
-    const response = await nativeModule.readAttributes(request).catch(throwHomeError);
-    if (!response.error) return decodeEntries(response.entries);
+    const { entries, error } = await nativeModule.readAttributes(request).catch(throwHomeError);
+    if (!error) return decodeEntries(entries);
 
-    const error = convertFrameworkError(response.error);
     if (ABSENT_PATH_STATUSES.includes(error.matterStatus)) return {};
     const hasWildcard = path.endpointId === undefined || path.attributeId === undefined;
     if (hasWildcard && error.code === 'failed') return readNarrowerPaths(path);
-    throw error;
+    return throwHomeError(error);
   }
 
   return readPath(requestedPath);
