@@ -75,6 +75,10 @@ describe('iOS project', () => {
     assert.ok(readPlist('Info.plist').NSBonjourServices.includes('_meshcop._udp'));
   });
 
+  test('adopts the scene life cycle, which the iOS 27 SDK requires', () => {
+    assert.ok('UIApplicationSceneManifest' in readPlist('Info.plist'));
+  });
+
   test('keeps App Transport Security enabled', () => {
     assert.equal(readPlist('Info.plist').NSAppTransportSecurity.NSAllowsArbitraryLoads, false);
   });
