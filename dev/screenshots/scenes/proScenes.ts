@@ -79,6 +79,21 @@ export const PRO_SCENES: Scene[] = [
     },
   },
   {
+    name: 'unlock-settings',
+    run: async (app, takeScreenshot) => {
+      await app.openMenuItem('Settings');
+      await app.tapControl(/^Restore purchase/);
+      await takeScreenshot('free');
+      await app.tapControl(/^Unlock Pro/);
+      await app.tapControl(/^Buy for/);
+      await app.waitForText(/^Confirmed by the store/);
+      await app.page.reload();
+      await app.openMenuItem('Settings');
+      await app.scrollToText('Pro is unlocked');
+      await takeScreenshot('unlocked');
+    },
+  },
+  {
     name: 'unlock-android',
     settings: { homeAccess: 'platformUnsupported' },
     run: async (app, takeScreenshot) => {
@@ -134,6 +149,17 @@ export const PRO_SCENES: Scene[] = [
       await app.tapControl('History');
       await app.changeSettings({ latency: 'instant' });
       await takeScreenshot('refunded');
+    },
+  },
+  {
+    name: 'history-storage',
+    settings: { tier: 'pro' },
+    run: async (app, takeScreenshot) => {
+      // AsyncStorage lists its keys through this method.
+      await app.page.addInitScript('Storage.prototype.key = null');
+      await openHistory(app, ['five-accessories']);
+      await app.waitForText('History could not be opened');
+      await takeScreenshot('unreadable');
     },
   },
   {

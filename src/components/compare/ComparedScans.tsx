@@ -46,7 +46,7 @@ export function ComparedScans({ older, newer }: { older: Scan; newer: Scan }): R
 
 const styles = StyleSheet.create({
   header: { gap: 12, marginTop: 12 },
-  scans: { flexDirection: 'row', alignItems: 'center', gap: 8, padding: 12 },
-  scan: { flex: 1 },
+  scans: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8, padding: 12 },
+  scan: { flexGrow: 1, flexShrink: 1, minWidth: '42%' },
   text: { textAlign: 'center' },
 });

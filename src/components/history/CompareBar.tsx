@@ -1,12 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CONTENT_COLUMN_STYLE, SCREEN_MARGIN } from '../../constants/layout';
-import { MAX_BAR_FONT_SCALE } from '../../constants/typography';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
-import { useTheme } from '../../hooks/useTheme';
 import type { Scan } from '../../mesh/model';
-import { AppText } from '../ui/AppText';
+import { BottomBar } from '../ui/BottomBar';
 import { Button } from '../ui/Button';
 
 interface CompareBarProps {
@@ -15,18 +10,15 @@ interface CompareBarProps {
   selectedScans: Scan[];
 }
 
-function formatInstruction({ scanCount, selectedScans }: CompareBarProps): string {
+function formatInstruction(scanCount: number, selectedCount: number): string {
   if (scanCount === 1) return 'Scan again to compare';
-  if (selectedScans.length === 0) return 'Select two scans';
-  return selectedScans.length === 1 ? 'Select one more' : '2 scans selected';
+  if (selectedCount === 0) return 'Select two scans';
+  return selectedCount === 1 ? 'Select one more' : '2 scans selected';
 }
 
-export function CompareBar(props: CompareBarProps): ReactElement {
-  const { colors } = useTheme();
+export function CompareBar({ scanCount, selectedScans }: CompareBarProps): ReactElement {
   const navigation = useRootNavigation();
-  const paddingBottom = useSafeAreaInsets().bottom;
-  const [newer, older] = props.selectedScans;
-  const barColors = { backgroundColor: colors.surface, borderColor: colors.divider };
+  const [newer, older] = selectedScans;
 
   function openComparison(): void {
     if (!older || !newer) return;
@@ -34,31 +26,8 @@ export function CompareBar(props: CompareBarProps): ReactElement {
   }
 
   return (
-    <View role="toolbar" style={[styles.bar, barColors, { paddingBottom }]}>
-      <View style={styles.column}>
-        <AppText
-          aria-live="polite"
-          variant="bodyStrong"
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          style={styles.instruction}
-        >
-          {formatInstruction(props)}
-        </AppText>
-        <Button label="Compare" isDisabled={!older} onPress={openComparison} />
-      </View>
-    </View>
+    <BottomBar summary={{ title: formatInstruction(scanCount, selectedScans.length) }}>
+      <Button label="Compare" isDisabled={!older} onPress={openComparison} />
+    </BottomBar>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { borderTopWidth: 1 },
-  column: {
-    ...CONTENT_COLUMN_STYLE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: SCREEN_MARGIN,
-    paddingVertical: 12,
-  },
-  instruction: { flex: 1 },
-});

@@ -12,7 +12,7 @@ export function HistoryLimitDialog(): ReactElement | null {
   return (
     <AppDialog
       title="History is full"
-      message={`History holds ${MAX_HISTORY_SCAN_COUNT} scans. To add this one, delete the oldest, made ${formatTimePhrase(oldestScan.startedAt)}. Otherwise this scan is kept only until your next one.`}
+      message={`History holds ${MAX_HISTORY_SCAN_COUNT} scans. To add this one, delete the oldest, made ${formatTimePhrase(oldestScan.startedAt)}. Otherwise your next scan replaces this one.`}
       actions={[
         { label: 'Keep oldest', onPress: dismissLimitPrompt },
         { label: 'Delete oldest', variant: 'destructive', onPress: () => void replaceOldestScan() },

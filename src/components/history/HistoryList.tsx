@@ -2,9 +2,10 @@ import { groupBy, xor } from 'es-toolkit/array';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
 import type { Scan } from '../../mesh/model';
 import { MAX_HISTORY_SCAN_COUNT } from '../../stores/createHistoryStore';
-import { AppText } from '../ui/AppText';
+import { Footnote } from '../ui/Footnote';
 import { GroupedList, type ListGroup } from '../ui/GroupedList';
 import { CompareBar } from './CompareBar';
 import { HistoryNotice } from './HistoryNotice';
@@ -21,6 +22,7 @@ function groupByMonth(scans: Scan[]): ListGroup<Scan>[] {
 
 /** `scans` is newest first. */
 export function HistoryList({ scans }: { scans: Scan[] }): ReactElement {
+  const navigation = useRootNavigation();
   const deleteFromHistory = useAppStore('history', (state) => state.deleteFromHistory);
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const [revealedId, setRevealedId] = useState<string | null>(null);
@@ -33,6 +35,9 @@ export function HistoryList({ scans }: { scans: Scan[] }): ReactElement {
   }
 
   function renderRow(scan: Scan): ReactElement {
+    const openScan = (): void => {
+      if (revealedId !== scan.id) navigation.navigate('SavedScan', { scanId: scan.id });
+    };
     const deleteScan = (): void => {
       setRevealedId(null);
       void deleteFromHistory(scan.id);
@@ -54,6 +59,7 @@ export function HistoryList({ scans }: { scans: Scan[] }): ReactElement {
           isHomeNameVisible={hasSeveralHomes}
           isSelected={selectedIds.includes(scan.id)}
           onToggleSelection={() => toggleSelection(scan.id)}
+          onPress={openScan}
           onLongPress={() => changeReveal(true)}
           onDelete={deleteScan}
         />
@@ -69,9 +75,9 @@ export function HistoryList({ scans }: { scans: Scan[] }): ReactElement {
         renderItem={renderRow}
         header={<HistoryNotice scanCount={scans.length} />}
         footer={
-          <AppText variant="secondary" style={styles.footer}>
+          <Footnote>
             {`${scans.length} of ${MAX_HISTORY_SCAN_COUNT} saved. Swipe a scan left to delete it.`}
-          </AppText>
+          </Footnote>
         }
       />
       <CompareBar
@@ -84,5 +90,4 @@ export function HistoryList({ scans }: { scans: Scan[] }): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  footer: { marginTop: 16, textAlign: 'center' },
 });

@@ -4,7 +4,6 @@ import { formatAccessoryCount } from '../../format/formatCount';
 import { formatDateTime } from '../../format/formatDate';
 import { formatWeakPointCount } from '../../format/formatWeakPointCount';
 import { joinDetails } from '../../format/joinText';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useTheme } from '../../hooks/useTheme';
 import type { Scan } from '../../mesh/model';
 import { AppText } from '../ui/AppText';
@@ -19,6 +18,7 @@ interface HistoryRowProps {
   isHomeNameVisible: boolean;
   isSelected: boolean;
   onToggleSelection: () => void;
+  onPress: () => void;
   onLongPress: () => void;
   /** Called for the screen reader's Delete action. */
   onDelete: () => void;
@@ -26,9 +26,9 @@ interface HistoryRowProps {
 
 /** The checkbox selects the scan for Compare, and the rest of the row opens it. */
 export function HistoryRow(props: HistoryRowProps): ReactElement {
-  const { scan, isHomeNameVisible, isSelected, onToggleSelection, onLongPress, onDelete } = props;
+  const { scan, isHomeNameVisible, isSelected } = props;
+  const { onToggleSelection, onPress, onLongPress, onDelete } = props;
   const { colors } = useTheme();
-  const navigation = useRootNavigation();
   const title = formatDateTime(scan.startedAt);
   const details = joinDetails([
     isHomeNameVisible && scan.homeName,
@@ -55,7 +55,7 @@ export function HistoryRow(props: HistoryRowProps): ReactElement {
         onAccessibilityAction={({ nativeEvent }) => {
           if (nativeEvent.actionName === DELETE_ACTION.name) onDelete();
         }}
-        onPress={() => navigation.navigate('SavedScan', { scanId: scan.id })}
+        onPress={onPress}
         onLongPress={onLongPress}
         style={styles.button}
       >
@@ -69,7 +69,7 @@ export function HistoryRow(props: HistoryRowProps): ReactElement {
           </View>
           <AppText variant="secondary">{details}</AppText>
         </View>
-        <Icon name="chevron-right" color={colors.outline} />
+        <Icon name="chevron-right" color={colors.outline} size={22} />
       </Touchable>
     </View>
   );
@@ -81,10 +81,10 @@ const styles = StyleSheet.create({
   button: {
     flex: 1,
     flexDirection: 'row',
-    alignItems: 'center',
-    gap: 4,
+    alignItems: 'flex-start',
+    gap: 2,
     paddingVertical: 12,
-    paddingRight: 10,
+    paddingRight: 8,
   },
   text: { flex: 1, gap: 2 },
   titleLine: {

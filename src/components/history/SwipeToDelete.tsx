@@ -39,6 +39,7 @@ export function SwipeToDelete(props: SwipeToDeleteProps): ReactElement {
       overshootRight={false}
       // Leaves a drag to the right to the system's swipe-back gesture.
       dragOffsetFromLeftEdge={isRevealed ? undefined : Number.MAX_SAFE_INTEGER}
+      onSwipeableOpenStartDrag={() => reportPosition(true)}
       onSwipeableWillOpen={() => reportPosition(true)}
       onSwipeableWillClose={() => reportPosition(false)}
       childrenContainerStyle={{ backgroundColor: colors.surface }}
