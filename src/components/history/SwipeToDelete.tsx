@@ -41,7 +41,8 @@ export function SwipeToDelete(props: SwipeToDeleteProps): ReactElement {
       dragOffsetFromLeftEdge={isRevealed ? undefined : Number.MAX_SAFE_INTEGER}
       onSwipeableOpenStartDrag={() => reportPosition(true)}
       onSwipeableWillOpen={() => reportPosition(true)}
-      onSwipeableWillClose={() => reportPosition(false)}
+      // Reported after the animation, so that the tap that closes the row does not also press it.
+      onSwipeableClose={() => reportPosition(false)}
       childrenContainerStyle={{ backgroundColor: colors.surface }}
       renderRightActions={() => (
         <Touchable
