@@ -4,14 +4,22 @@ import { formatAttributePath } from '../../src/matter/attributes';
 import { decodeTlvValue, encodeTlvValue } from './tlvValues';
 
 const SUCCESS_STATUS = 0;
-const REQUEST_FIELDS = { suppressResponse: false, timedRequest: false, interactionModelRevision: 12 };
+const REQUEST_FIELDS = {
+  suppressResponse: false,
+  timedRequest: false,
+  interactionModelRevision: 12,
+};
 
 function assertSuccess({ status, clusterStatus }) {
   if (status !== SUCCESS_STATUS) throw createRefusal(status, clusterStatus);
 }
 
 async function readAttributes(messenger, path) {
-  await messenger.sendReadRequest({ ...REQUEST_FIELDS, attributeRequests: [path], isFabricFiltered: true });
+  await messenger.sendReadRequest({
+    ...REQUEST_FIELDS,
+    attributeRequests: [path],
+    isFabricFiltered: true,
+  });
   const attributes = {};
   for await (const { attributeReports = [] } of messenger.readDataReports()) {
     for (const report of attributeReports.flatMap(({ attributeData }) => attributeData ?? [])) {

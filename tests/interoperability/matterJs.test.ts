@@ -39,7 +39,9 @@ test('reads a neighbor table with a 64-bit address intact', async () => {
 
   const { diagnostics } = await gateway.readDiagnostics('a1');
 
-  expect(diagnostics.thread.neighbors).toMatchObject([{ extAddress: 'fedcba9876543211', rloc16: 0x1000, lqi: 3 }]);
+  expect(diagnostics.thread.neighbors).toMatchObject([
+    { extAddress: 'fedcba9876543211', rloc16: 0x1000, lqi: 3 },
+  ]);
 });
 
 test('reads the settings of every endpoint', async () => {

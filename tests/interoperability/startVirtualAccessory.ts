@@ -1,4 +1,14 @@
-import { Crypto, Entropy, Environment, Logger, LogLevel, MockStorageService, Network, NetworkSimulator, ServerNode } from '@matter/main';
+import {
+  Crypto,
+  Entropy,
+  Environment,
+  Logger,
+  LogLevel,
+  MockStorageService,
+  Network,
+  NetworkSimulator,
+  ServerNode,
+} from '@matter/main';
 import { ThermostatServer } from '@matter/main/behaviors/thermostat';
 import { ThreadNetworkDiagnosticsServer } from '@matter/main/behaviors/thread-network-diagnostics';
 import { TimeSynchronizationServer } from '@matter/main/behaviors/time-synchronization';

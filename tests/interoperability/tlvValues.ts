@@ -1,7 +1,12 @@
 import { TlvAny, TlvBoolean, TlvInt64, TlvString, TlvType, TlvUInt64 } from '@matter/main/types';
 import { cloneDeepWith } from 'es-toolkit/object';
 
-const PRIMITIVE_SCHEMAS = { boolean: TlvBoolean, signed: TlvInt64, unsigned: TlvUInt64, string: TlvString };
+const PRIMITIVE_SCHEMAS = {
+  boolean: TlvBoolean,
+  signed: TlvInt64,
+  unsigned: TlvUInt64,
+  string: TlvString,
+};
 
 function encodeContainer(type, elements) {
   return [{ typeLength: { type } }, ...elements, { typeLength: { type: TlvType.EndOfContainer } }];

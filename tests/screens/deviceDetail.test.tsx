@@ -4,7 +4,6 @@ import { createCapture } from '../../dev/homes/createCapture';
 import { readSimulatedCapture } from '../../dev/replay/readCaptureFile';
 import { Cluster } from '../../src/matter/clusters';
 import { HomeError } from '../../src/services/home/HomeError';
-import '../support/mockSwipeable';
 import {
   advanceTime,
   openTab,

@@ -1,4 +1,3 @@
-import '../support/mockSwipeable';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { assignHome } from '../../dev/homes/createDemoHome';
 import { createBattery } from '../../dev/homes/demoAttributes';

@@ -1,4 +1,3 @@
-import '../support/mockSwipeable';
 import { act, screen } from '@testing-library/react-native';
 import { createSmallHome } from '../support/createSmallHome';
 import { openMenuItem, pressControl, renderApp, renderScannedApp } from '../support/renderApp';
@@ -149,10 +148,13 @@ describe('Export', () => {
   });
 });
 
-test.each(['Export', 'AI Diagnose'])('%s says so when there is no scan', async (menuItem) => {
+test.each([
+  ['Export', /^There is no scan to export/],
+  ['AI Diagnose', 'No scan to analyze'],
+])('%s says so when there is no scan', async (menuItem, expectedText) => {
   await renderApp({ tier: 'pro' });
 
   await openMenuItem(menuItem);
 
-  expect(screen.getByText(/^There is no scan to/)).toBeOnTheScreen();
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });

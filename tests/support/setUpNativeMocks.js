@@ -12,3 +12,17 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 2400 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 56 }),
 }));
+
+// ReanimatedSwipeable measures native views, which Reanimated cannot do under Jest.
+jest.mock(
+  'react-native-gesture-handler/ReanimatedSwipeable',
+  () =>
+    function Swipeable({ children, renderRightActions }) {
+      return (
+        <>
+          {renderRightActions()}
+          {children}
+        </>
+      );
+    },
+);
