@@ -14,6 +14,7 @@ import { BROWSER_SHEET_PRESENTATION } from './preview/browserSheetPresentation';
 import { DevFrame } from './preview/DevFrame';
 import type { DevGlobals } from './preview/DevGlobals';
 import { downloadJsonFile } from './preview/downloadJsonFile';
+import { preventClickAfterGraphTap } from './preview/preventClickAfterGraphTap';
 import { INITIAL_SCENARIO_NAME } from './preview/ScenarioPanel';
 
 const isBrowser = Platform.OS === 'web';
@@ -42,4 +43,5 @@ function DevApp(): ReactElement {
   return devGlobals.initialFakeSettings ? app : createElement(DevFrame, { settings, app });
 }
 
+if (isBrowser) preventClickAfterGraphTap();
 registerRootComponent(DevApp);

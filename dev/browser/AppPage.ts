@@ -61,6 +61,13 @@ export class AppPage {
     await this.findControl(new RegExp(`^${deviceName},`)).tap({ force: true });
   }
 
+  /** Goes through the Devices tab, which also lists accessories that have no graph node. */
+  async openDevice(deviceName: string): Promise<void> {
+    await this.openTab('Devices');
+    await this.fillField(/^Search/, deviceName);
+    await this.tapControl(new RegExp(`^${deviceName}`));
+  }
+
   async goBack(): Promise<void> {
     await this.page.getByLabel(/back$/i).filter({ visible: true }).last().tap();
   }

@@ -34,7 +34,7 @@ const ACCESSORIES_OFF_THREAD: CaptureAccessory[] = [
     name: 'Porch camera',
     room: 'Porch',
     status: 'ok',
-    attributes: {},
+    attributes: { '0/40/1': 'Example', '0/40/3': 'Outdoor Camera' },
     homeDetails: {
       isMatter: false,
       deviceKind: 'camera',
@@ -48,7 +48,7 @@ const ACCESSORIES_OFF_THREAD: CaptureAccessory[] = [
     name: 'Television',
     room: 'Living room',
     status: 'ok',
-    attributes: {},
+    attributes: { '0/40/1': 'Example', '0/40/3': 'Smart TV' },
     homeDetails: { isMatter: false, deviceKind: 'television' },
   },
   {
@@ -56,7 +56,7 @@ const ACCESSORIES_OFF_THREAD: CaptureAccessory[] = [
     name: 'Garden lights',
     room: 'Garden',
     status: 'ok',
-    attributes: {},
+    attributes: { '0/40/1': 'Example', '0/40/3': 'Path Lights' },
     homeDetails: { isBridged: true, deviceKind: 'light', supportsIdentify: true },
   },
 ];

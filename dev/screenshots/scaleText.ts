@@ -16,7 +16,8 @@ export async function scaleText(page: Page, fontScale: number): Promise<void> {
       for (const element of elements) {
         const style = getComputedStyle(element);
         const isInBar =
-          element.closest('[role="banner"], [role="toolbar"], [role="region"]') !== null;
+          element.closest('[role="banner"], [role="toolbar"] > :not(button), [role="region"]') !==
+          null;
         const factor = isInBar ? Math.min(scale, maxBarScale) : scale;
         for (const property of ['fontSize', 'lineHeight'] as const) {
           element.dataset[property] ??= style[property];

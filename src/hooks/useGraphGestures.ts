@@ -2,7 +2,6 @@ import { useState } from 'react';
 import type { ViewStyle } from 'react-native';
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 import {
-  cancelAnimation,
   clamp,
   useAnimatedStyle,
   useSharedValue,

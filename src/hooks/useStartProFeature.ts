@@ -3,11 +3,6 @@ import { useAppStore } from './useAppStore';
 import { useExportScan } from './useExportScan';
 import { useRootNavigation } from './useRootNavigation';
 
-const NO_SCAN_MESSAGES = {
-  aiDiagnose: 'There is no scan to diagnose yet. Tap Scan first.',
-  export: 'There is no scan to export yet. Tap Scan first.',
-};
-
 /** Returns a function that starts a Pro feature. The caller has checked the entitlement. */
 export function useStartProFeature(): (feature: ProFeature) => Promise<void> {
   const navigation = useRootNavigation();
@@ -20,8 +15,9 @@ export function useStartProFeature(): (feature: ProFeature) => Promise<void> {
       return;
     }
     const scanId = feature.scanId ?? latestScanId;
-    if (scanId === undefined) showMessage(NO_SCAN_MESSAGES[feature.name]);
-    else if (feature.name === 'export') await exportScan(scanId);
-    else navigation.navigate('AiDiagnose', { scanId: feature.scanId });
+    if (feature.name === 'aiDiagnose')
+      navigation.navigate('AiDiagnose', { scanId: feature.scanId });
+    else if (scanId === undefined) showMessage('There is no scan to export yet. Tap Scan first.');
+    else await exportScan(scanId);
   };
 }

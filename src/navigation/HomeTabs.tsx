@@ -37,6 +37,8 @@ export function HomeTabs(): ReactElement {
   const badgeOptions = {
     tabBarBadge: formatBadge(findingCount),
     tabBarBadgeStyle: {
+      top: -4,
+      end: -10,
       fontFamily: FontFamily.semiBold,
       fontSize: 11,
       color: colors.surface,

@@ -15,10 +15,13 @@ function ignoreFailure(operation: Promise<unknown>): void {
 }
 
 export function createPhone(): Phone {
+  let wakeLockCount = 0;
   return {
     keepScreenAwake: () => {
-      ignoreFailure(activateKeepAwakeAsync());
-      return () => ignoreFailure(deactivateKeepAwake());
+      // Overlapping operations must not release each other's lock.
+      const tag = `wakeLock:${++wakeLockCount}`;
+      ignoreFailure(activateKeepAwakeAsync(tag));
+      return () => ignoreFailure(deactivateKeepAwake(tag));
     },
     playHaptic: (kind) => ignoreFailure(notificationAsync(FEEDBACK_TYPES[kind])),
     openSystemSettings: () => ignoreFailure(Linking.openSettings()),

@@ -9,10 +9,7 @@ function createDeviceScene(name: string, deviceName: string, run: Scene['run']):
     name: `action-${name}`,
     run: async (app, takeScreenshot) => {
       await app.runScan();
-      // The graph has no node for an accessory that is not on Thread.
-      await app.openTab('Devices');
-      await app.fillField(/^Search/, deviceName);
-      await app.tapControl(new RegExp(`^${deviceName}`));
+      await app.openDevice(deviceName);
       await run(app, takeScreenshot);
     },
   };

@@ -8,12 +8,6 @@ const MAX_PAGE_COUNT = 4;
 
 type TakeScreenshot = Parameters<Scene['run']>[1];
 
-async function openDevice(app: AppPage, name: string): Promise<void> {
-  await app.openTab('Devices');
-  await app.fillField(SEARCH_LABEL, name);
-  await app.tapControl(new RegExp(`^${name}`));
-}
-
 /** Scrolls the visible list down by most of its height. Resolves to false at its end. */
 function scrollPage({ page }: AppPage): Promise<boolean> {
   return page.evaluate(() => {
@@ -61,7 +55,7 @@ function createDetailScene(name: string, scenarioNames: string[], deviceNames: s
     run: async (app, takeScreenshot) => {
       for (const scenarioName of scenarioNames) await app.runScan(scenarioName);
       for (const deviceName of deviceNames) {
-        await openDevice(app, deviceName);
+        await app.openDevice(deviceName);
         await capturePages(app, takeScreenshot, deviceName);
         await app.goBack();
       }
@@ -120,7 +114,7 @@ export const DEVICE_SCENES: Scene[] = [
     name: 'device-tables',
     run: async (app, takeScreenshot) => {
       await app.runScan();
-      await openDevice(app, 'Stairs switch');
+      await app.openDevice('Stairs switch');
       await app.tapControl(/^Link quality/);
       await app.tapControl(/^Neighbors/);
       await app.tapControl(/^Routes/);
@@ -134,7 +128,7 @@ export const DEVICE_SCENES: Scene[] = [
     name: 'device-nickname',
     run: async (app, takeScreenshot) => {
       await app.runScan();
-      await openDevice(app, 'Child 0x1049');
+      await app.openDevice('Child 0x1049');
       await app.tapControl('Nickname');
       await takeScreenshot('empty');
       await app.fillField('Nickname', 'Hall sensor');
@@ -151,7 +145,7 @@ export const DEVICE_SCENES: Scene[] = [
     name: 'device-removed',
     run: async (app, takeScreenshot) => {
       await app.runScan();
-      await openDevice(app, 'Leak sensor');
+      await app.openDevice('Leak sensor');
       await app.changeSettings({ capture: createScenario('no-thread') });
       await app.tapControl('Scan again');
       await app.waitForText('No longer in this scan');

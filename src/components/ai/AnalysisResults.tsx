@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { Snapshot } from '../../mesh/model';
 import { type AiResultSummary, findLastAnswer } from '../../services/llm/AiResult';
-import { useAnnouncement } from '../actions/useAnnouncement';
 import { AnalysisProgress } from './AnalysisProgress';
 import { AnswerCard } from './AnswerCard';
 import { FailureNotice } from './FailureNotice';

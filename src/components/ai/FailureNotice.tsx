@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { describeAiFailure } from '../../format/describeAiFailure';
 import { formatTimePhrase } from '../../format/formatDate';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import type { AiFailure, AiResultSummary } from '../../services/llm/AiResult';
-import { useAnnouncement } from '../actions/useAnnouncement';
 import { Callout } from '../ui/Callout';
 import { SectionHeading } from '../ui/SectionHeading';
 

@@ -69,7 +69,7 @@ export function NicknameDialog({ device, onClose }: NicknameDialogProps): ReactE
         autoFocus
         label="Nickname"
         placeholder={device.name}
-        value={text}
+        defaultValue={savedText}
         hint={`Up to ${MAX_NICKNAME_LENGTH} characters. Its name in other apps does not change.`}
         errorMessage={formatLengthError(text) ?? submitError}
         enterKeyHint="done"

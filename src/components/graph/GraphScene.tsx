@@ -50,7 +50,8 @@ export const GraphScene = memo(function GraphScene(props: GraphSceneProps): Reac
         {outlinedGroups.map(({ box }, index) => (
           <Rect
             key={index}
-            {...{ x: box.minX, y: box.minY, ...getBoxSize(box) }}
+            transform={`translate(${box.minX} ${box.minY})`}
+            {...getBoxSize(box)}
             rx={CARD_RADIUS}
             fill={colors.background}
             stroke={colors.outline}

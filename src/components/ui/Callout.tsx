@@ -57,6 +57,6 @@ const styles = StyleSheet.create({
   callout: { flexDirection: 'row', gap: 10, padding: 14, borderRadius: CARD_RADIUS },
   body: { flex: 1, gap: 2 },
   message: { fontSize: 14, lineHeight: 20 },
-  action: { flexDirection: 'row', alignItems: 'center', marginBottom: -12 },
+  action: { flexDirection: 'row', alignItems: 'center', marginBottom: -12, paddingVertical: 12 },
   actionLabel: { flexShrink: 1 },
 });

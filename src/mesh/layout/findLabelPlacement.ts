@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit/array';
+import { minBy, sortBy } from 'es-toolkit/array';
 import { getDisplayName, isAccessory, isRouter } from '../devices';
 import { type Box, createBox, type Point } from './geometry';
 import type { LabelPlacement, LabelText, LayoutNode } from './GraphLayout';
@@ -85,9 +85,14 @@ export function getLabelBox(node: LayoutNode, { text, direction }: LabelPlacemen
 }
 
 /** From 0 for the direction opposite `angle` to 1 for the same direction. */
-function getAlignment(direction: Point, angle: number | undefined): number {
-  if (angle === undefined) return 0;
+function getAlignment(direction: Point, angle: number): number {
   return ((1 + Math.cos(Math.atan2(direction.y, direction.x) - angle)) / 2) ** 2;
+}
+
+function orderDirections(avoidedAngle: number): Point[] {
+  const getCost = (direction: Point): number =>
+    getAlignment(direction, avoidedAngle) + DIRECTIONS.indexOf(direction) * COST_PER_DIRECTION;
+  return sortBy(DIRECTIONS, [getCost]);
 }
 
 /** Finds the free side of `node` that covers the fewest links. At fit, a child's covers none. */
@@ -99,21 +104,21 @@ export function findLabelPlacement(
   const { device, radius, isWeakPoint } = node;
   const isEnlarged = radius > getFullRadius(device);
   const mayCoverLinks = isRequired || isMajorDevice(device) || isWeakPoint || isEnlarged;
-  for (const { maxWidth, clearance, prefersTwoLines } of isRequired
-    ? REQUIRED_FORMATS
-    : OPTIONAL_FORMATS) {
-    const text = createLabelText(node, maxWidth, prefersTwoLines);
-    const candidates = DIRECTIONS.flatMap((direction, index) => {
-      const box = getLabelBox(node, { text, direction });
-      if (!obstacles.isFree(box) || !obstacles.hasClearance(box, clearance, node)) return [];
+  const directions = avoidedAngle === undefined ? DIRECTIONS : orderDirections(avoidedAngle);
+
+  for (const format of isRequired ? REQUIRED_FORMATS : OPTIONAL_FORMATS) {
+    const text = createLabelText(node, format.maxWidth, format.prefersTwoLines);
+    const coveringPlacements: { placement: LabelPlacement; crossingCount: number }[] = [];
+    for (const direction of directions) {
+      const placement = { text, direction };
+      const box = getLabelBox(node, placement);
+      if (!obstacles.isFree(box) || !obstacles.hasClearance(box, format.clearance, node)) continue;
       const crossingCount = obstacles.countCrossings(box);
-      if (crossingCount > 0 && !mayCoverLinks) return [];
-      const cost =
-        crossingCount + getAlignment(direction, avoidedAngle) + index * COST_PER_DIRECTION;
-      return { direction, cost };
-    });
-    const best = minBy(candidates, ({ cost }) => cost);
-    if (best) return { text, direction: best.direction };
+      if (crossingCount === 0) return placement;
+      if (mayCoverLinks) coveringPlacements.push({ placement, crossingCount });
+    }
+    const best = minBy(coveringPlacements, ({ crossingCount }) => crossingCount);
+    if (best) return best.placement;
   }
   return undefined;
 }

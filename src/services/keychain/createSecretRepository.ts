@@ -5,9 +5,6 @@ import type { Services } from '../Services';
 import { createStoredValue } from '../storage/createStoredValue';
 import { StorageKey } from '../storage/storageKeys';
 
-/** An entry of its own, so that replacing corrupt settings cannot look like a new install. */
-const INSTALL_ID_KEY = `${StorageKey.aiSettings}:installId`;
-
 const itemSchema = z.object({
   installId: z.string(),
   secret: z.object({ provider: z.enum(LLM_PROVIDERS), llmApiKey: z.string() }),
@@ -31,7 +28,7 @@ export function createSecretRepository({
   storage,
   createId,
 }: Pick<Services, 'keychain' | 'storage' | 'createId'>): SecretRepository {
-  const storedInstallId = createStoredValue(storage, INSTALL_ID_KEY, z.string());
+  const storedInstallId = createStoredValue(storage, StorageKey.installId, z.string());
 
   async function isFromEarlierInstall(installId: string): Promise<boolean> {
     try {

@@ -3,6 +3,7 @@ export const StorageKey = {
   nicknames: 'nicknames',
   homes: 'homes',
   entitlement: 'entitlement',
+  installId: 'installId',
   aiSettings: 'aiSettings',
   configChanges: 'configChanges',
   timeSyncRecords: 'timeSyncRecords',

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { BottomBar } from '../../ui/BottomBar';
 import { Button } from '../../ui/Button';
-import { useAnnouncement } from '../useAnnouncement';
 import { describeFormStatus } from './describeFormStatus';
 import type { SettingsFormState } from './useSettingsForm';
 
