@@ -17,7 +17,8 @@ export function createFakeLlmClient(settings: FakeSettingsStore): LlmClient {
     const { llmOutcome } = settings.getState();
     const text = createFakeAnswer(JSON.parse(payloadJson) as AiPayload);
     if (llmOutcome === 'success') return { text, failure: null };
-    const partialText = llmOutcome === 'truncated' ? text.slice(0, text.length / 3) : '';
+    const partialText =
+      llmOutcome === 'truncated' ? text.slice(0, text.indexOf(',', text.length / 3)) : '';
     return { text: partialText, failure: llmOutcome };
   }
 

@@ -25,6 +25,15 @@ const DEVICE_KINDS_BY_KEYWORD: [string, DeviceKind][] = [
   ['sensor', 'contactSensor'],
 ];
 
+/** Longest first. */
+const NAME_SUFFIXES = [
+  'behind the north bay window',
+  'under the north window',
+  'by the bay window',
+  'by the stairs',
+  'upstairs',
+];
+
 function loadSimulatedHome(name: string): Capture {
   return mapAccessories(captureSchema.parse(SIMULATED_CAPTURES[name]), (accessory) => {
     const match = DEVICE_KINDS_BY_KEYWORD.find(([keyword]) => accessory.name.includes(keyword));
@@ -43,7 +52,10 @@ function obscureBorderRouters(capture: Capture): Capture {
 
 function lengthenNames(capture: Capture): Capture {
   const renamed = mapAccessories(capture, ({ name }) => ({
-    name: `${name} behind the north-facing bay window`.slice(0, MAX_NICKNAME_LENGTH),
+    name:
+      NAME_SUFFIXES.map((suffix) => `${name} ${suffix}`).find(
+        ({ length }) => length <= MAX_NICKNAME_LENGTH,
+      ) ?? name,
   }));
   return assignHome(renamed, 'The old farmhouse at the end of the lane');
 }

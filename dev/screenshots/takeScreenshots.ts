@@ -1,5 +1,7 @@
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
+import pLimit from 'p-limit';
 import { z } from 'zod';
 import { type BrowserSession, startBrowserSession } from '../browser/startBrowserSession';
 import { readCaptureFile } from '../replay/readCaptureFile';
@@ -22,7 +24,7 @@ const ALL_SCENES = [
 ].flat();
 
 /** Long enough for a dialog to fade in and for the theme to change. */
-const TRANSITION_DURATION_MS = 350;
+const TRANSITION_DURATION_MS = 450;
 
 const optionsSchema = z.object({
   scene: z.string().default(''),
@@ -91,11 +93,11 @@ async function takeScreenshots(): Promise<void> {
   const scenes = selectScenes(options);
   const session = await startBrowserSession();
   try {
-    for (const scene of scenes) {
+    await pLimit(availableParallelism()).map(scenes, async (scene) => {
       const errors = await runScene(session, scene, options);
       console.log(`${scene.name}: ${errors.length === 0 ? 'ok' : errors.join('\n')}`);
       if (errors.length > 0) process.exitCode = 1;
-    }
+    });
   } finally {
     await session.close();
   }
