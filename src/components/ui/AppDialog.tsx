@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
@@ -24,6 +25,7 @@ export function AppDialog({
   onDismiss,
 }: AppDialogProps): ReactElement {
   const { colors } = useTheme();
+  useAnnouncement(message ? `${title}. ${message}` : title);
   return (
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -32,6 +34,7 @@ export function AppDialog({
             visible
             onDismiss={onDismiss}
             overlayAccessibilityLabel="Close dialog"
+            style={styles.column}
             contentContainerStyle={[styles.dialog, { backgroundColor: colors.surface }]}
           >
             <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
@@ -55,7 +58,17 @@ export function AppDialog({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  dialog: { alignSelf: 'center', width: '88%', maxWidth: 440, maxHeight: '92%', borderRadius: 24 },
+  // On iOS, Paper splits `dialog` over two views that both have its background, and gives the
+  // maximum sizes only to the inner one. The limits are therefore on the column around them.
+  column: {
+    left: 'auto',
+    right: 'auto',
+    alignSelf: 'center',
+    width: '88%',
+    maxWidth: 440,
+    paddingVertical: 16,
+  },
+  dialog: { maxHeight: '100%', borderRadius: 24 },
   content: { gap: 12, padding: 24, paddingBottom: 8 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', padding: 12 },
 });
