@@ -98,6 +98,18 @@ describe('Time sync', () => {
     expect(screen.getByText(/Apply also sends your phone’s time zone/)).toBeVisible();
   });
 
+  test('reports a failure that arrives after the sheet was closed', async () => {
+    const { changeSettings } = await renderAccessory(SLOW_CLOCK, { writeOutcome: 'refused' });
+    await pressControl('Time sync');
+    await changeSettings({ latency: 'stalled' });
+    await pressControl('Apply');
+    await pressControl('Close');
+
+    await changeSettings({ latency: 'instant' });
+
+    expect(screen.getByText('Time sync: Could not set the clock.')).toBeOnTheScreen();
+  });
+
   test('shows a refused time with the remaining drift, and records it as not applied', async () => {
     const { readRows } = await renderAccessory(SLOW_CLOCK, { writeOutcome: 'refused' });
     await pressControl('Time sync');

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { createSmallHome } from '../support/createSmallHome';
 import { openMenuItem, pressControl, renderApp, renderScannedApp } from '../support/renderApp';
 
@@ -75,6 +76,16 @@ describe('Unlock sheet', () => {
       expect(screen.getByText(expectedText)).toBeVisible();
     },
   );
+
+  test('announces a result to VoiceOver', async () => {
+    await openUnlockSheet();
+
+    await pressControl('Restore purchase');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringMatching(/^No purchase found\./),
+    );
+  });
 
   test('reports a failure that arrives after it was closed', async () => {
     const app = await openUnlockSheet();

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { describeActionFailure } from '../../format/describeActionFailure';
 import type { IdentifyIndicator } from '../../matter/findIdentifyTarget';
-import { ResultCallout, type ResultCalloutProps } from './ResultCallout';
+import { ResultCallout, type ResultCalloutProps } from '../ui/ResultCallout';
 import type { IdentifyState } from './useIdentify';
 
 const CALLOUTS_BY_INDICATOR: Record<IdentifyIndicator, ResultCalloutProps> = {

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { CONTROL_RADIUS, FLOATING_BAR_HEIGHT, TAB_BAR_HEIGHT } from '../../constants/layout';
 import { MAX_FONT_SCALE } from '../../constants/typography';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppStore } from '../../hooks/useAppStore';
 
 const MESSAGE_DURATION_MS = 6000;
@@ -11,6 +12,7 @@ const MESSAGE_DURATION_MS = 6000;
 export function MessageSnackbar(): ReactElement | null {
   const message = useAppStore('messages', (state) => state.messages[0]);
   const dismissMessage = useAppStore('messages', (state) => state.dismissMessage);
+  useAnnouncement(message);
   if (message === undefined) return null;
   return (
     <Snackbar

@@ -8,6 +8,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { Callout } from '../ui/Callout';
 import { Card } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
+import { ResultCallout } from '../ui/ResultCallout';
 import { BILLING_NOTICES } from './billingNotices';
 import { useBillingActions } from './useBillingActions';
 
@@ -50,7 +51,7 @@ export function ProSettingsCard(): ReactElement {
         />
       </Card>
       {pro.isPurchasePending && <Callout {...BILLING_NOTICES.pending} />}
-      {problemNotice && <Callout {...problemNotice} />}
+      {problemNotice && <ResultCallout {...problemNotice} />}
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppStore } from '../../hooks/useAppStore';
 import { type ProPrice, useProPrice } from '../../hooks/useProPrice';
 import { Button } from '../ui/Button';
-import { Callout } from '../ui/Callout';
+import { ResultCallout } from '../ui/ResultCallout';
 import { BILLING_NOTICES } from './billingNotices';
 import { useBillingActions } from './useBillingActions';
 
@@ -20,14 +20,14 @@ export function PurchaseControls(): ReactElement {
   const { startPurchase, startRestore, problemNotice } = useBillingActions();
   return (
     <>
-      {isPurchasePending && <Callout {...BILLING_NOTICES.pending} />}
+      {isPurchasePending && <ResultCallout {...BILLING_NOTICES.pending} />}
       {price.status === 'unavailable' && (
-        <Callout
+        <ResultCallout
           {...BILLING_NOTICES.priceUnavailable}
           action={{ label: 'Try again', onPress: reloadPrice }}
         />
       )}
-      {problemNotice && <Callout {...problemNotice} />}
+      {problemNotice && <ResultCallout {...problemNotice} />}
       <View style={styles.buttons}>
         {/* A declined approval sends no event, so a pending purchase leaves Buy enabled. */}
         <Button

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
 import { AppDialog } from '../ui/AppDialog';
@@ -10,6 +11,8 @@ export function ScanProblemDialog(): ReactElement | null {
   const hasScan = useAppStore('snapshots', (state) => state.latest !== null);
   const problem = useAppStore('scan', (state) => state.problem);
   const dismissProblem = useAppStore('scan', (state) => state.dismissProblem);
+  // Before the first scan, every mounted tab shows the problem, and it is announced once from here.
+  useAnnouncement(problem && !hasScan ? describeScanProblem(problem).title : null);
   if (!problem || !hasScan) return null;
 
   const { title, message } = describeScanProblem(problem);

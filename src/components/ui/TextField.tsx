@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { CONTROL_RADIUS } from '../../constants/layout';
 import { MAX_FONT_SCALE } from '../../constants/typography';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 
@@ -22,6 +23,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { colors } = useTheme();
   const helperText = errorMessage ?? hint;
+  useAnnouncement(errorMessage);
   return (
     <View style={styles.field}>
       <AppText aria-hidden variant="label" color="secondaryText">

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { getDraft } from '../../../matter/settings/planChanges';
 import { type Draft, isSpecialValue } from '../../../matter/settings/resolveDraft';
 import type { Setting } from '../../../matter/settings/Setting';
@@ -27,6 +28,7 @@ export function SettingField({ setting, form }: SettingFieldProps): ReactElement
   const status = describeFieldStatus(setting, form);
   const helperText = status?.message ?? getRangeText(setting, draft);
   const messageTone = status?.type === 'notKept' ? 'warning' : 'error';
+  useAnnouncement(status?.type === 'invalid' ? status.message : null);
   const inputProps = {
     label: endpointLabel ? `${setting.label}, ${endpointLabel}` : setting.label,
     onChange: (nextDraft: Draft) => form.editSetting(attribute, nextDraft),

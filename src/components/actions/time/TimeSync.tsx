@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { describeActionFailure } from '../../../format/describeActionFailure';
 import { useServices } from '../../../hooks/useServices';
 import { Button } from '../../ui/Button';
-import { ResultCallout } from '../ResultCallout';
+import { ResultCallout } from '../../ui/ResultCallout';
 import { useAccessoryRead } from '../useAccessoryRead';
 import { ClockSkeleton } from './ClockSkeleton';
 import { TimeSyncForm } from './TimeSyncForm';

@@ -1,12 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { NOT_RECORDED_MESSAGE } from '../../../format/describeActionFailure';
+import { useAppStore } from '../../../hooks/useAppStore';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import { useServices } from '../../../hooks/useServices';
 import type { ClockReading } from '../../../matter/time/decodeClock';
 import { syncClock, type SyncResult } from '../../../services/actions/syncClock';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
-import { ResultCallout } from '../ResultCallout';
+import { ResultCallout } from '../../ui/ResultCallout';
 import { useExclusiveAction } from '../useExclusiveAction';
 import { ClockDetails } from './ClockDetails';
 import { describeSyncResult } from './describeSyncResult';
@@ -20,6 +21,7 @@ interface TimeSyncFormProps {
 export function TimeSyncForm({ accessoryId, initialReading }: TimeSyncFormProps): ReactElement {
   const services = useServices();
   const navigation = useRootNavigation();
+  const showMessage = useAppStore('messages', (state) => state.showMessage);
   // A reading is outdated when the clock was set after it and could not be read again.
   const [{ reading, isOutdated }, setClock] = useState({
     reading: initialReading,
@@ -33,7 +35,10 @@ export function TimeSyncForm({ accessoryId, initialReading }: TimeSyncFormProps)
     if (nextResult.reading) setClock({ reading: nextResult.reading, isOutdated: false });
     else if (!nextResult.failure) setClock({ reading, isOutdated: true });
     setResult(nextResult);
-    services.phone.playHaptic(describeSyncResult(nextResult).tone);
+    const { tone, title } = describeSyncResult(nextResult);
+    services.phone.playHaptic(tone);
+    // The sheet can be closed during the write.
+    if (!navigation.isFocused()) showMessage(`Time sync: ${title}.`);
   });
 
   const description = result && describeSyncResult(result);

@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { Callout } from '../ui/Callout';
+import { Callout } from './Callout';
 
 export type ResultCalloutProps = ComponentProps<typeof Callout>;
 
