@@ -109,6 +109,16 @@ test('writes once when Apply is tapped twice', async () => {
   expect(listWrittenValues(writeAttribute)).toEqual([25]);
 });
 
+test('keeps the screen awake until a write ends', async () => {
+  const { services, changeSettings } = await editFadeTime({ latency: 'stalled' });
+  await pressControl('Apply');
+  services.phone.releaseScreen.mockClear();
+
+  await changeSettings({ latency: 'instant' });
+
+  expect(services.phone.releaseScreen).toHaveBeenCalledTimes(1);
+});
+
 test('shows the accessory’s reason for a refusal', async () => {
   await editFadeTime({ writeOutcome: 'refused' });
 

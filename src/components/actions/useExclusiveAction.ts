@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { useServices } from '../../hooks/useServices';
 
 interface ExclusiveAction {
   /** Does nothing while an earlier call is running. */
@@ -6,8 +7,9 @@ interface ExclusiveAction {
   isRunning: boolean;
 }
 
-/** Guards `action`, which must not reject, against repeated taps. */
+/** Guards `action`, which must not reject, against repeated taps and the screen lock. */
 export function useExclusiveAction(action: () => Promise<void>): ExclusiveAction {
+  const { phone } = useServices();
   const [isRunning, setIsRunning] = useState(false);
   // A second tap can arrive before the render that disables the button.
   const isRunningRef = useRef(false);
@@ -20,7 +22,12 @@ export function useExclusiveAction(action: () => Promise<void>): ExclusiveAction
   function runAction(): void {
     if (isRunningRef.current) return;
     updateRunning(true);
-    void action().finally(() => updateRunning(false));
+    // iOS suspends the app when the screen locks, and the open request would time out on resume.
+    const releaseScreen = phone.keepScreenAwake();
+    void action().finally(() => {
+      releaseScreen();
+      updateRunning(false);
+    });
   }
 
   return { runAction, isRunning };
