@@ -6,9 +6,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorRecovery } from './src/components/app/ErrorRecovery';
-import { MessageSnackbar } from './src/components/app/MessageSnackbar';
-import { HistoryLimitDialog } from './src/components/history/HistoryLimitDialog';
-import { ScanProblemDialog } from './src/components/scan/ScanProblemDialog';
 import { FONT_ASSETS } from './src/constants/fontAssets';
 import { createPaperTheme } from './src/constants/libraryThemes';
 import { AppContext } from './src/hooks/AppContext';
@@ -52,9 +49,6 @@ export function App({
           <PaperProvider theme={paperTheme}>
             <ErrorBoundary FallbackComponent={ErrorRecovery}>
               <RootNavigator sheets={sheets} />
-              <ScanProblemDialog />
-              <HistoryLimitDialog />
-              <MessageSnackbar />
             </ErrorBoundary>
           </PaperProvider>
         </AppContext>

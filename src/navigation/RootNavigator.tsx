@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { AppNotices } from '../components/app/AppNotices';
 import { createNavigationTheme } from '../constants/libraryThemes';
 import { FontFamily } from '../constants/typography';
 import { useTheme } from '../hooks/useTheme';
@@ -20,6 +21,8 @@ import type { RootRoutes } from './routes';
 import type { SheetPresentation } from './sheetPresentation';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
+/** From iOS 26, a drag to the right anywhere on a screen goes back, and takes that screen's pan. */
+const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
 
 export function RootNavigator({ sheets }: { sheets: SheetPresentation }): ReactElement {
   const theme = useTheme();
@@ -27,6 +30,16 @@ export function RootNavigator({ sheets }: { sheets: SheetPresentation }): ReactE
   return (
     <NavigationContainer theme={createNavigationTheme(theme)}>
       <Stack.Navigator
+        layout={({ children, descriptors }) => (
+          <>
+            {children}
+            <AppNotices
+              isSheetOpen={Object.values(descriptors).some(
+                ({ options }) => options.presentation === sheets.options.presentation,
+              )}
+            />
+          </>
+        )}
         screenOptions={{
           headerStyle: { backgroundColor: colors.header },
           headerTintColor: colors.onHeader,
@@ -41,11 +54,11 @@ export function RootNavigator({ sheets }: { sheets: SheetPresentation }): ReactE
         <Stack.Screen name="Home" component={HomeTabs} options={{ headerShown: false }} />
         <Stack.Screen name="Device" component={DeviceScreen} />
         <Stack.Screen name="Configure" component={ConfigureScreen} />
-        <Stack.Screen name="History" component={HistoryScreen} />
+        <Stack.Screen name="History" component={HistoryScreen} options={EDGE_SWIPE_OPTIONS} />
         <Stack.Screen
           name="SavedScan"
           component={SavedScanScreen}
-          options={{ title: 'Saved scan' }}
+          options={{ title: 'Saved scan', ...EDGE_SWIPE_OPTIONS }}
         />
         <Stack.Screen name="Compare" component={CompareScreen} />
         <Stack.Screen

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useIsInBackground } from '../../hooks/useIsInBackground';
+import { HistoryLimitDialog } from '../history/HistoryLimitDialog';
+import { ScanProblemDialog } from '../scan/ScanProblemDialog';
+import { MessageSnackbar } from './MessageSnackbar';
+
+/**
+ * The dialogs and messages that belong to no screen. They are deferred until they can be seen:
+ * a native sheet covers them, and the snackbar's timer also expires while the app is suspended.
+ */
+export function AppNotices({ isSheetOpen }: { isSheetOpen: boolean }): ReactElement | null {
+  const isInBackground = useIsInBackground();
+  if (isSheetOpen || isInBackground) return null;
+  return (
+    <>
+      <ScanProblemDialog />
+      <HistoryLimitDialog />
+      <MessageSnackbar />
+    </>
+  );
+}
