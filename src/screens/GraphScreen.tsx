@@ -1,9 +1,8 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { MeshOverview } from '../components/graph/MeshOverview';
 import { HomeTab } from '../components/home/HomeTab';
 import { formatAccessoryCount } from '../format/formatCount';
 import { useAppStore } from '../hooks/useAppStore';
-import { useScanAnalysis } from '../hooks/useScanAnalysis';
 import type { Scan } from '../mesh/model';
 import type { HomeScreenProps } from '../navigation/routes';
 
@@ -15,10 +14,12 @@ function formatScanStatus({ status, deviceCount, unansweredCount }: Scan): strin
 
 export function GraphScreen({ navigation, route }: HomeScreenProps<'Graph'>): ReactElement {
   const isScanning = useAppStore('scan', (state) => state.isScanning);
-  const highlightedDevice = useScanAnalysis().analysis?.graph.findDevice(
-    route.params?.highlightKey,
-  );
-  const highlightKey = isScanning ? undefined : highlightedDevice?.deviceKey;
+  const scanId = useAppStore('snapshots', (state) => state.latest?.scan.id);
+  const highlightKey = isScanning ? undefined : route.params?.highlightKey;
+
+  // A new scan may have no graph, and so no path bar through which to get the Scan button back.
+  useEffect(() => navigation.setParams({ highlightKey: undefined }), [navigation, scanId]);
+
   return (
     <HomeTab
       getSubtitle={({ snapshot }) => formatScanStatus(snapshot.scan)}

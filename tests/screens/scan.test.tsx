@@ -1,11 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { mergeCaptures } from '../../dev/homes/Capture';
+import { AccessibilityInfo } from 'react-native';
+import { mapAccessories, mergeCaptures } from '../../dev/homes/Capture';
 import { createCapture } from '../../dev/homes/createCapture';
 import { assignHome } from '../../dev/homes/createDemoHome';
 import { createScenario } from '../../dev/homes/scenarios';
 import * as layoutModule from '../../src/mesh/layout/layoutGraph';
 import {
   advanceTime,
+  openTab,
   pressControl,
   pressGraphNode,
   pressScan,
@@ -41,11 +43,20 @@ describe('a running scan', () => {
     expect(listAccessories).toHaveBeenCalledTimes(1);
   });
 
+  test('continues when the second tap of a double tap lands on Stop', async () => {
+    await renderScannedApp({ capture, latency: 'stalled' });
+
+    await pressControl('Stop');
+
+    expect(screen.getByText('0 of 2 accessories read')).toBeVisible();
+  });
+
   test('leaves the stored scan unchanged when it is stopped', async () => {
     const { changeSettings, storedEntries } = await renderScannedApp({ capture });
     const expectedEntries = new Map(storedEntries);
     await changeSettings({ latency: 'stalled' });
     await pressScan();
+    await advanceTime(1000);
 
     await pressControl('Stop');
     await changeSettings({ latency: 'instant' });
@@ -62,13 +73,28 @@ describe('a running scan', () => {
     expect(services.phone.releaseScreen).toHaveBeenCalledTimes(1);
   });
 
-  test('stops, and says why, when the app goes to the background', async () => {
+  test('stops in the background, and says why when the app returns', async () => {
     const { services } = await renderScannedApp({ capture, latency: 'stalled' });
 
     await services.phone.enterAppState('background');
+    await advanceTime(60_000);
+    await services.phone.enterAppState('active');
 
     expect(screen.getByText('No scan yet')).toBeVisible();
     expect(screen.getByText('The scan stopped because you left Meshglass.')).toBeOnTheScreen();
+  });
+
+  test('defers its message until an open sheet has closed', async () => {
+    const { changeSettings } = await renderScannedApp({ capture });
+    await changeSettings({ latency: 'stalled', disk: 'full' });
+    await pressScan();
+    await pressControl('Routers: 2');
+    await changeSettings({ latency: 'instant' });
+    await advanceTime(60_000);
+
+    await pressControl('Close');
+
+    expect(screen.getByText(/^Saving this scan failed/)).toBeOnTheScreen();
   });
 });
 
@@ -95,6 +121,14 @@ describe('a scan that gives no graph', () => {
     await renderScannedApp({ capture, homeAccess: 'platformUnsupported' });
 
     expect(screen.getByText('Border routers on Home-4f2a')).toBeVisible();
+  });
+
+  test('announces the failure to VoiceOver', async () => {
+    await renderScannedApp({ capture, network: 'cellular' });
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Connect to Wi-Fi to scan',
+    );
   });
 
   test('reports the failure over the earlier scan, which stays', async () => {
@@ -170,6 +204,28 @@ describe('the graph', () => {
     await pressControl('Show on graph');
 
     expect(screen.getByText('Weakest: Plug to Hub')).toBeVisible();
+  });
+
+  test('offers Scan when a scan without a mesh replaces a highlighted path', async () => {
+    const { changeSettings } = await renderScannedApp({ capture });
+    await pressGraphNode('Sensor');
+    await pressControl('Show on graph');
+    await changeSettings({ capture: mapAccessories(capture, () => ({ status: 'timeout' })) });
+
+    await openTab('Devices');
+    await pressScan();
+    await openTab('Graph');
+
+    expect(screen.getByRole('button', { name: 'Scan' })).toBeVisible();
+  });
+
+  test("opens a node on VoiceOver's double tap", async () => {
+    await renderScannedApp({ capture });
+
+    fireEvent(screen.getByRole('button', { name: /^Sensor,/ }), 'accessibilityTap');
+    await advanceTime();
+
+    expect(screen.getByRole('heading', { name: 'Sensor' })).toBeVisible();
   });
 
   test('recovers from a render error with the scan intact', async () => {

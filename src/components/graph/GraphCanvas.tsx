@@ -47,8 +47,9 @@ export function GraphCanvas({
   const { x, y, zoom } = viewport;
   const layout = useMemo(() => zoomLayout(fittedLayout, zoom), [fittedLayout, zoom]);
   const labels = useMemo(() => placeLabels(layout, highlight?.deviceKeys), [layout, highlight]);
+  // A native SVG view truncates its size, so a rounding error would shrink it by a point.
   const drawnBox = useMemo(
-    () => expandBox(createBox({ x: -x, y: -y }, size), OVERSCAN),
+    () => expandBox(createBox({ x: Math.round(-x), y: Math.round(-y) }, size), OVERSCAN),
     [x, y, size],
   );
 

@@ -45,6 +45,8 @@ export function NodeOverlay({ node, opacity = 1, onActivate }: NodeOverlayProps)
     accessible: true,
     role: 'button' as const,
     'aria-label': formatNodeLabel(node),
+    // VoiceOver's double tap sends only this event. TalkBack's sends the `activate` action.
+    onAccessibilityTap: () => onActivate(device.deviceKey),
     accessibilityActions: [{ name: 'activate' }],
     onAccessibilityAction: () => onActivate(device.deviceKey),
   };

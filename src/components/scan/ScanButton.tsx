@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { MAX_BAR_FONT_SCALE } from '../../constants/typography';
 import { formatAccessoryCount } from '../../format/formatCount';
@@ -9,6 +9,8 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Touchable } from '../ui/Touchable';
 
+const DOUBLE_TAP_INTERVAL_MS = 400;
+
 function formatProgress(progress: ScanProgress | null): string {
   if (!progress) return 'Opening your home…';
   return `${progress.readCount} of ${formatAccessoryCount(progress.totalCount)} read`;
@@ -18,8 +20,20 @@ function formatProgress(progress: ScanProgress | null): string {
 export function ScanButton({ style }: { style?: StyleProp<ViewStyle> }): ReactElement {
   const { colors } = useTheme();
   const { isScanning, progress, startScan, stopScan } = useAppStore('scan', (state) => state);
+  const startTimeMs = useRef(-Infinity);
+
+  function handleScanPress(): void {
+    startTimeMs.current = performance.now();
+    void startScan();
+  }
+
+  /** Stop appears where Scan was, so it receives the second tap of a double tap. */
+  function handleStopPress(): void {
+    if (performance.now() - startTimeMs.current > DOUBLE_TAP_INTERVAL_MS) stopScan();
+  }
+
   if (!isScanning) {
-    return <Button label="Scan" icon="radar" onPress={() => void startScan()} style={style} />;
+    return <Button label="Scan" icon="radar" onPress={handleScanPress} style={style} />;
   }
 
   const label = formatProgress(progress);
@@ -37,7 +51,7 @@ export function ScanButton({ style }: { style?: StyleProp<ViewStyle> }): ReactEl
           <View style={[styles.bar, barColor, { width: `${percent}%` }]} />
         </View>
       </View>
-      <Touchable onPress={stopScan} style={styles.stop}>
+      <Touchable onPress={handleStopPress} style={styles.stop}>
         <AppText {...textProps} variant="bodyStrong">
           Stop
         </AppText>
