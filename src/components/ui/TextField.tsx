@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, TextInput as NativeTextInput, View } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { CONTROL_RADIUS } from '../../constants/layout';
 import { MAX_FONT_SCALE } from '../../constants/typography';
@@ -7,14 +7,14 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 
-interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error'> {
+interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error' | 'value'> {
   label: string;
   /** Replaces `hint` and marks the field invalid. */
   errorMessage?: string | null;
   hint?: string;
 }
 
-/** In a dialog, omit `value`: a portal delivers props one render late, which moves the cursor. */
+/** Uncontrolled: a dialog's portal delivers props one render late, which would move the cursor. */
 export function TextField({
   label,
   errorMessage,
@@ -37,6 +37,8 @@ export function TextField({
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         outlineStyle={styles.outline}
         style={[styles.input, { backgroundColor: colors.surface }]}
+        // Paper passes its own copy of the text as `value`, even beside `defaultValue`.
+        render={(nativeProps) => <NativeTextInput {...nativeProps} value={undefined} />}
         {...inputProps}
       />
       {helperText ? (
