@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useStartScan } from '../../hooks/useStartScan';
 import { LOW_BATTERY_PERCENT } from '../../mesh/devices';
 import { type BatteryFilter, listBatteryDevices } from '../../mesh/lists/listBatteryDevices';
@@ -22,7 +22,11 @@ const TITLES_BY_FILTER: Record<BatteryFilter, string> = {
   unknown: 'No level reported',
 };
 
-export function BatteryList({ devices }: { devices: DeviceSnapshot[] }): ReactElement {
+export const BatteryList = memo(function BatteryList({
+  devices,
+}: {
+  devices: DeviceSnapshot[];
+}): ReactElement {
   const startScan = useStartScan();
   const [filter, setFilter] = useState<BatteryFilter>('all');
   if (listBatteryDevices(devices, 'all').length === 0) {
@@ -55,4 +59,4 @@ export function BatteryList({ devices }: { devices: DeviceSnapshot[] }): ReactEl
       )}
     </>
   );
-}
+});

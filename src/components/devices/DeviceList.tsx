@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { memo, type ReactElement, useMemo, useState } from 'react';
 import { useStartScan } from '../../hooks/useStartScan';
 import type { ScanAnalysis } from '../../mesh/diagnosis/analyzeSnapshot';
 import { groupDevices } from '../../mesh/lists/groupDevices';
@@ -20,7 +20,11 @@ const GROUP_TITLES: Record<DeviceCategory, string> = {
   nonAccessory: 'Other mesh nodes',
 };
 
-export function DeviceList({ analysis }: { analysis: ScanAnalysis }): ReactElement {
+export const DeviceList = memo(function DeviceList({
+  analysis,
+}: {
+  analysis: ScanAnalysis;
+}): ReactElement {
   const startScan = useStartScan();
   const [query, setQuery] = useState('');
   const allGroups = useMemo(() => groupDevices(analysis.snapshot.devices), [analysis]);
@@ -53,4 +57,4 @@ export function DeviceList({ analysis }: { analysis: ScanAnalysis }): ReactEleme
       )}
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { formatFaultCoverage } from '../../format/formatFaultCoverage';
 import { useStartScan } from '../../hooks/useStartScan';
 import type { ScanAnalysis } from '../../mesh/diagnosis/analyzeSnapshot';
@@ -34,7 +34,11 @@ function createGroups(findings: Findings): ListGroup<Finding>[] {
   ];
 }
 
-export function FindingList({ analysis }: { analysis: ScanAnalysis }): ReactElement {
+export const FindingList = memo(function FindingList({
+  analysis,
+}: {
+  analysis: ScanAnalysis;
+}): ReactElement {
   const { findings, snapshot } = analysis;
   const startScan = useStartScan();
   const coverage = formatFaultCoverage(snapshot.devices);
@@ -59,4 +63,4 @@ export function FindingList({ analysis }: { analysis: ScanAnalysis }): ReactElem
       onRefresh={startScan}
     />
   );
-}
+});
