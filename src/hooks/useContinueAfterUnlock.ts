@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent } from 'react';
 import type { ProFeature } from '../navigation/routes';
 import { useAppStore } from './useAppStore';
-import { useRootNavigation } from './useRootNavigation';
+import { useGoBack } from './useGoBack';
 import { useStartProFeature } from './useStartProFeature';
 
 /** Once Pro is unlocked, closes the current sheet and starts the feature that was asked for. */
 export function useContinueAfterUnlock(feature: ProFeature | undefined): void {
-  const navigation = useRootNavigation();
+  const goBack = useGoBack();
   const proUnlocked = useAppStore('pro', (state) => state.proUnlocked);
   const startProFeature = useStartProFeature();
 
@@ -14,7 +14,7 @@ export function useContinueAfterUnlock(feature: ProFeature | undefined): void {
     // iOS cannot present the share sheet during a dismissal, so it opens on top of this sheet.
     const isExport = feature?.name === 'export';
     if (isExport) await startProFeature(feature);
-    if (navigation.isFocused()) navigation.goBack();
+    goBack();
     if (feature && !isExport) await startProFeature(feature);
   });
 

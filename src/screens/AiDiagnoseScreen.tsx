@@ -7,6 +7,7 @@ import { EmptyState } from '../components/ui/EmptyState';
 import { ListSkeleton } from '../components/ui/ListSkeleton';
 import { useAiResults } from '../hooks/useAiResults';
 import { useAppStore } from '../hooks/useAppStore';
+import { useGoBack } from '../hooks/useGoBack';
 import { useScanAnalysis } from '../hooks/useScanAnalysis';
 import type { RootScreenProps } from '../navigation/routes';
 
@@ -15,6 +16,7 @@ export function AiDiagnoseScreen({
   route,
 }: RootScreenProps<'AiDiagnose'>): ReactElement {
   const { scanId } = route.params;
+  const goBack = useGoBack();
   const proUnlocked = useAppStore('pro', (state) => state.proUnlocked);
   const provider = useAppStore('ai', (state) => state.savedKey?.provider);
   const { status, analysis } = useScanAnalysis(scanId);
@@ -40,7 +42,7 @@ export function AiDiagnoseScreen({
         title="No scan to analyze"
         message="Scan your home first. AI Diagnose then explains what the scan found."
       >
-        <Button label="Go back" onPress={() => navigation.goBack()} />
+        <Button label="Go back" onPress={goBack} />
       </EmptyState>
     );
   }

@@ -3,11 +3,13 @@ import { DeviceDetail } from '../components/deviceDetail/DeviceDetail';
 import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
 import { ListSkeleton } from '../components/ui/ListSkeleton';
+import { useGoBack } from '../hooks/useGoBack';
 import { useScanAnalysis } from '../hooks/useScanAnalysis';
 import type { RootScreenProps } from '../navigation/routes';
 
-export function DeviceScreen({ navigation, route }: RootScreenProps<'Device'>): ReactElement {
+export function DeviceScreen({ route }: RootScreenProps<'Device'>): ReactElement {
   const { deviceKey, scanId } = route.params;
+  const goBack = useGoBack();
   const { status, analysis } = useScanAnalysis(scanId);
   if (status === 'loading') return <ListSkeleton />;
 
@@ -25,7 +27,7 @@ export function DeviceScreen({ navigation, route }: RootScreenProps<'Device'>): 
           : 'It may have been deleted.'
       }
     >
-      <Button label="Go back" variant="tonal" onPress={() => navigation.goBack()} />
+      <Button label="Go back" variant="tonal" onPress={goBack} />
     </EmptyState>
   );
 }

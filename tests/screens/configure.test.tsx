@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { HomeError } from '../../src/services/home/HomeError';
 import { renderAccessory, swipeBack, typeSetting } from '../support/renderAccessory';
-import { pressControl } from '../support/renderApp';
+import { pressControl, pressControlTwice } from '../support/renderApp';
 
 const FADE_TIME = { '1/8/16': 10 };
 
@@ -176,6 +176,15 @@ test('leaves without a write after Discard', async () => {
 
   expect(screen.queryByText('Fade time')).toBeNull();
   expect(writeAttribute).not.toHaveBeenCalled();
+});
+
+test('returns to the device when Discard is tapped twice', async () => {
+  await editFadeTime();
+  await swipeBack('Fade time');
+
+  await pressControlTwice('Discard');
+
+  expect(screen.getByRole('button', { name: 'Configure' })).toBeVisible();
 });
 
 test('leaves without a prompt once the changes are applied', async () => {

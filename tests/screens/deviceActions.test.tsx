@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { TIME_ZONE_FEATURE } from '../../dev/homes/demoSettings';
 import { renderAccessory, swipeBack } from '../support/renderAccessory';
-import { advanceTime, pressControl, pressGraphNode } from '../support/renderApp';
+import { advanceTime, pressControl, pressControlTwice, pressGraphNode } from '../support/renderApp';
 
 const IDENTIFY_LIGHT = { '1/29/1': [3], '1/3/1': 1 };
 const SLOW_CLOCK = { '0/56/0': { driftSec: -300 } };
@@ -96,6 +96,15 @@ describe('Time sync', () => {
     await pressControl('Time sync');
 
     expect(screen.getByText(/Apply also sends your phone’s time zone/)).toBeVisible();
+  });
+
+  test('returns to the device when Close is tapped twice', async () => {
+    await renderAccessory(SLOW_CLOCK);
+    await pressControl('Time sync');
+
+    await pressControlTwice('Close');
+
+    expect(screen.getByRole('heading', { name: 'Lamp' })).toBeVisible();
   });
 
   test('reports a failure that arrives after the sheet was closed', async () => {

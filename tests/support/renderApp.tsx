@@ -64,6 +64,16 @@ export async function pressControl(name, role = 'button') {
   await advanceTime();
 }
 
+/** Delivers both presses before React renders, as happens when the JavaScript thread is busy. */
+export async function pressControlTwice(name) {
+  const control = screen.getByRole('button', { name });
+  act(() => {
+    fireEvent.press(control);
+    fireEvent.press(control);
+  });
+  await advanceTime();
+}
+
 export function pressScan() {
   return pressControl('Scan');
 }

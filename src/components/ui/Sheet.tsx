@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useGoBack } from '../../hooks/useGoBack';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -17,7 +17,7 @@ interface SheetProps {
 
 /** The content of a sheet route. It takes the height of its children and scrolls past a limit. */
 export function Sheet({ title, subtitle, children }: SheetProps): ReactElement {
-  const navigation = useRootNavigation();
+  const goBack = useGoBack();
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SHEET_PADDING);
   return (
@@ -34,12 +34,7 @@ export function Sheet({ title, subtitle, children }: SheetProps): ReactElement {
             </AppText>
             {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
           </View>
-          <IconButton
-            icon="close"
-            label="Close"
-            onPress={() => navigation.goBack()}
-            style={styles.close}
-          />
+          <IconButton icon="close" label="Close" onPress={goBack} style={styles.close} />
         </View>
         {children}
       </ScrollView>

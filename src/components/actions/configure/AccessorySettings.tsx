@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { getDeviceIcon } from '../../../constants/icons';
 import { describeActionFailure } from '../../../format/describeActionFailure';
-import { useRootNavigation } from '../../../hooks/useRootNavigation';
+import { useGoBack } from '../../../hooks/useGoBack';
 import { useServices } from '../../../hooks/useServices';
 import { getDisplayName } from '../../../mesh/devices';
 import { AppText } from '../../ui/AppText';
@@ -15,7 +15,7 @@ import { SettingsForm } from './SettingsForm';
 
 /** Reads an accessory's current settings and offers to change them. */
 export function AccessorySettings({ device, accessoryId }: ActionTarget): ReactElement {
-  const navigation = useRootNavigation();
+  const goBack = useGoBack();
   const read = useAccessoryRead(useServices().homeGateway.readSettings, accessoryId);
   const name = getDisplayName(device);
   const heading = (
@@ -53,7 +53,7 @@ export function AccessorySettings({ device, accessoryId }: ActionTarget): ReactE
     const message = `${name} has no settings that Meshglass can change. Its maker’s app may offer more.`;
     return (
       <EmptyState icon="tune" title="Nothing to configure" message={message}>
-        <Button label="Back to device" variant="tonal" onPress={() => navigation.goBack()} />
+        <Button label="Back to device" variant="tonal" onPress={goBack} />
       </EmptyState>
     );
   }

@@ -43,7 +43,8 @@ export function DiscardPrompt({
   const closePrompt = (): void => setBlockedAction(null);
   const leaveScreen = (): void => {
     closePrompt();
-    navigation.dispatch(blockedAction);
+    // A second tap would close the screen below.
+    if (navigation.isFocused()) navigation.dispatch(blockedAction);
   };
   return (
     <AppDialog

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { NOT_RECORDED_MESSAGE } from '../../../format/describeActionFailure';
 import { useAppStore } from '../../../hooks/useAppStore';
+import { useGoBack } from '../../../hooks/useGoBack';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import { useServices } from '../../../hooks/useServices';
 import type { ClockReading } from '../../../matter/time/decodeClock';
@@ -21,6 +22,7 @@ interface TimeSyncFormProps {
 export function TimeSyncForm({ accessoryId, initialReading }: TimeSyncFormProps): ReactElement {
   const services = useServices();
   const navigation = useRootNavigation();
+  const goBack = useGoBack();
   const showMessage = useAppStore('messages', (state) => state.showMessage);
   // A reading is outdated when the clock was set after it and could not be read again.
   const [{ reading, isOutdated }, setClock] = useState({
@@ -56,7 +58,7 @@ export function TimeSyncForm({ accessoryId, initialReading }: TimeSyncFormProps)
         </AppText>
       )}
       {description?.tone === 'success' ? (
-        <Button label="Done" onPress={() => navigation.goBack()} />
+        <Button label="Done" onPress={goBack} />
       ) : (
         <Button label="Apply" isBusy={isRunning} onPress={runAction} />
       )}
