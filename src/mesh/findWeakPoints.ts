@@ -75,7 +75,10 @@ function findLowQualityLinks(graph: MeshGraph): WeakPoint[] {
 
 /** Applies the four weak-point rules, never counting missing data as bad. Redundant ones are last. */
 export function findWeakPoints(graph: MeshGraph): WeakPoint[] {
-  const routers = graph.devices.filter((device) => isRouter(device) && hasOwnTables(device));
+  // The rows of a router whose partition is unknown yield no links.
+  const routers = graph.devices.filter(
+    (device) => isRouter(device) && device.partitionKey !== null && hasOwnTables(device),
+  );
   const weakPoints = [
     ...routers.flatMap((router) => findSingleParentHub(router, graph)),
     ...routers.flatMap((router) => findIsolatedRouter(router, graph)),

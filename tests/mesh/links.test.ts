@@ -75,6 +75,19 @@ describe('parent links', () => {
     },
   );
 
+  test("a child whose RLOC16 holds its parent's former router ID is linked by address", async () => {
+    const attributes = {
+      '0/53/64': 0x3001,
+      '0/53/8': [createRouteRow({ name: 'Plug', rloc16: 0x3000, isLinked: true })],
+    };
+
+    const snapshot = await scanScript({
+      nodes: [PLUG, { name: 'Button', rloc16: 0x1001, attributes }],
+    });
+
+    expect(listLinkNames(snapshot)).toEqual(['Button - Plug']);
+  });
+
   test('of two routers that list a non-accessory child, the more recent is its parent', async () => {
     const attributes = {
       '0/53/7': [createNeighborRow({ name: 'Other', rloc16: 0x2001, ageSec: 80 })],
@@ -98,6 +111,16 @@ describe('router links', () => {
     const { links } = await scanScript({
       nodes: [{ ...PLUG, attributes: { '0/53/8': routes } }, LAMP],
     });
+
+    expect(links).toEqual([]);
+  });
+
+  test('a row for a former holder of a router ID is no link to its present holder', async () => {
+    const attributes = {
+      '0/53/7': [createNeighborRow({ name: 'Removed', rloc16: 0x2000, ageSec: 90 })],
+    };
+
+    const { links } = await scanScript({ nodes: [{ ...PLUG, attributes }, LAMP] });
 
     expect(links).toEqual([]);
   });

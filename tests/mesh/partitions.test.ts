@@ -2,6 +2,8 @@ import { mergeCaptures } from '../../dev/homes/Capture';
 import { createCapture } from '../../dev/homes/createCapture';
 import { scanCapture } from '../../dev/replay/scanCapture';
 import {
+  createInterfaces,
+  createLocatorAddress,
   findDevice,
   listLeaderNames,
   listLinkNames,
@@ -21,6 +23,17 @@ function scanWithHubRecord(txtChanges) {
   const capture = createCapture({ nodes: [HUB, PLUG], routerLinks: [[0x0400, 0x1000, 3]] });
   Object.assign(capture.borderRouters[0].txt, txtChanges);
   return scanCapture(capture);
+}
+
+/** An accessory without Thread diagnostics, whose only evidence is its RLOC address. */
+function createHiddenNode(name, rloc16) {
+  const ipv6Addresses = [createLocatorAddress(rloc16.toString(16).padStart(4, '0'))];
+  return {
+    name,
+    rloc16,
+    type: 'hidden',
+    attributes: { '0/51/0': createInterfaces({ ipv6Addresses }) },
+  };
 }
 
 describe('leader', () => {
@@ -98,6 +111,49 @@ describe('partitions', () => {
     expect(listLeaderNames(snapshot)).toEqual(['Hub', 'Plug']);
   });
 
+  test('a router without a partition ID is in the partition of the border router that it hears', async () => {
+    const lamp = { name: 'Lamp', rloc16: 0x0800, attributes: { '0/53/9': undefined } };
+
+    const snapshot = await scanPartitions(
+      { nodes: [PLUG], partitionId: 1 },
+      {
+        nodes: [HUB, lamp, { name: 'Button', rloc16: 0x0401 }],
+        routerLinks: [[0x0400, 0x0800, 3]],
+        partitionId: 2,
+      },
+    );
+
+    expect(findDevice(snapshot, 'Lamp').partitionId).toBe(2);
+  });
+
+  test('a router whose partition is unknown is not an isolated router', async () => {
+    const lamp = { name: 'Lamp', rloc16: 0x0800, attributes: { '0/53/9': undefined } };
+    const other = { name: 'Other', rloc16: 0x0c00, type: 'foreign' };
+
+    const { weakPoints } = await scanPartitions(
+      { nodes: [PLUG], partitionId: 1 },
+      {
+        nodes: [{ name: 'Switch', rloc16: 0 }, lamp, other],
+        routerLinks: [
+          [0, 0x0c00, 3],
+          [0x0800, 0x0c00, 3],
+        ],
+        partitionId: 2,
+      },
+    );
+
+    expect(weakPoints).toMatchObject([{ deviceKey: 'Plug' }]);
+  });
+
+  test("a hidden router of an unread partition does not take the leader's router ID", async () => {
+    const snapshot = await scanPartitions(
+      { nodes: [PLUG], partitionId: 1 },
+      { nodes: [HUB, createHiddenNode('Lamp', 0x1000)], partitionId: 2 },
+    );
+
+    expect(listLeaderNames(snapshot)).toEqual(['Plug']);
+  });
+
   test('the scan repeats the network of the largest partition', async () => {
     const { scan } = await scanPartitions(
       {
@@ -112,6 +168,37 @@ describe('partitions', () => {
   });
 });
 
+describe('an accessory without an extended PAN ID', () => {
+  const OTHER_NETWORK = {
+    nodes: [{ ...HUB, name: 'Speaker' }],
+    extPanId: '0000000000000001',
+    partitionId: 9,
+  };
+
+  test("is on the only border router's network", async () => {
+    const { partitions } = await scanScript({ nodes: [HUB, createHiddenNode('Lock', 0x0401)] });
+
+    expect(partitions).toMatchObject([{ extPanId: 'd4b1f03a77c24f2a' }]);
+  });
+
+  test('is on the network of the border router that advertises its partition ID', async () => {
+    const button = { name: 'Button', rloc16: 0x0401, attributes: { '0/53/4': undefined } };
+
+    const snapshot = await scanPartitions({ nodes: [HUB, button] }, OTHER_NETWORK);
+
+    expect(findDevice(snapshot, 'Button').extPanId).toBe('d4b1f03a77c24f2a');
+  });
+
+  test('has no position when it could be on either of two networks', async () => {
+    const snapshot = await scanPartitions(
+      { nodes: [HUB, createHiddenNode('Lock', 0x0401)] },
+      OTHER_NETWORK,
+    );
+
+    expect(findDevice(snapshot, 'Lock').partitionKey).toBeNull();
+  });
+});
+
 describe('border routers', () => {
   test('a record without a role matches by address', async () => {
     expect(listLinkNames(await scanWithHubRecord({ sb: '000001b1' }))).toEqual(['Hub - Plug']);
@@ -121,6 +208,12 @@ describe('border routers', () => {
     expect(listLinkNames(await scanWithHubRecord({ xa: '0a00000000000001' }))).toEqual([
       'Hub - Plug',
     ]);
+  });
+
+  test("an advertised leader without a partition ID leads its network's only partition", async () => {
+    const snapshot = await scanWithHubRecord({ xa: '0a00000000000001', pt: undefined });
+
+    expect(listLeaderNames(snapshot)).toEqual(['Hub']);
   });
 
   test.each([

@@ -105,11 +105,15 @@ export class NodeRegistry {
     );
   }
 
-  /** Returns undefined for a stale row, whose node is now a child or in another partition. */
+  /**
+   * Finds a row's router by address, or by RLOC16 if the row has no address. Returns undefined for
+   * a stale row, whose node is gone, a child or in another partition.
+   */
   resolveRouter(partition: PartitionScope, reference: NodeReference): MeshNode | undefined {
     const node =
-      this.findByAddress(reference.extAddress) ??
-      this.findRouterByRloc16(partition, reference.rloc16);
+      reference.extAddress === null
+        ? this.findRouterByRloc16(partition, reference.rloc16)
+        : this.findByAddress(reference.extAddress);
     return node?.isRouter && node.partition === partition ? node : undefined;
   }
 

@@ -4,8 +4,8 @@ import { getParentRloc16 } from '../../matter/rloc16';
 import type { Partition } from '../model';
 import type { ThreadReport } from './createThreadReports';
 import { findMostFrequent } from './findMostFrequent';
+import { groupNetworks, type Network } from './groupNetworks';
 import { findObservations, type ObservationIndex } from './indexObservations';
-import { hasPositionEvidence, inferNetworks } from './inferNetworks';
 
 /** A partition before its leader is known. */
 export type PartitionScope = Omit<Partition, 'leaderRouterId' | 'leaderKey' | 'leaderVoteCount'>;
@@ -15,14 +15,13 @@ export interface PartitionAssignment {
   partitionsByReport: Map<ThreadReport, PartitionScope | undefined>;
 }
 
-interface Network {
-  extPanId: string | null;
-  reports: ThreadReport[];
-  records: BorderRouterRecord[];
-}
-
 function listKnownIds(sources: { partitionId: number | null }[]): number[] {
   return uniq(sources.map(({ partitionId }) => partitionId)).filter((id) => id !== null);
+}
+
+/** Lists the partition IDs of the routers that hear `extAddress`, most recent first. */
+function listObserverIds(index: ObservationIndex, extAddress: string | null): number[] {
+  return listKnownIds(findObservations(index, extAddress).map(({ observer }) => observer));
 }
 
 /**
@@ -31,14 +30,14 @@ function listKnownIds(sources: { partitionId: number | null }[]): number[] {
  */
 function findPartitionIds(
   { reports, records }: Network,
-  observations: ObservationIndex,
+  index: ObservationIndex,
 ): (number | null)[] {
   const children = reports.filter(({ claimsRouter }) => !claimsRouter);
   const routerIds = listKnownIds(reports.filter(({ claimsRouter }) => claimsRouter));
   if (routerIds.length > 0) {
     const childIds = listKnownIds(children);
     const unobservedRecords = records.filter(
-      ({ extAddress }) => findObservations(observations, extAddress).length === 0,
+      ({ extAddress }) => listObserverIds(index, extAddress).length === 0,
     );
     const confirmedIds = listKnownIds(unobservedRecords).filter((id) => childIds.includes(id));
     return uniq([...routerIds, ...confirmedIds]);
@@ -60,88 +59,78 @@ function createPartition(network: Network, partitionId: number | null): Partitio
   };
 }
 
-/** The accessory's router ID must be allocated, to a router that did not answer without listing it. */
-function canContainRloc16(network: Network, partition: PartitionScope, rloc16: number): boolean {
+/**
+ * Whether the RLOC16 of an accessory that no router lists is possible in `partition`. Its router ID
+ * must be allocated there, but not to a router that answered. If the accessory is that router, no
+ * table may list another address under the ID.
+ */
+function canContainRloc16(
+  network: Network,
+  partition: PartitionScope,
+  { rloc16, extAddress }: ThreadReport,
+): boolean {
+  if (rloc16 === null) return false;
   const routerRloc16 = getParentRloc16(rloc16);
   const members = network.reports.filter((report) => report.partitionId === partition.partitionId);
-  return (
-    members.some(({ routes }) => routes.some((entry) => entry.rloc16 === routerRloc16)) &&
-    !members.some(({ ownRouteRloc16 }) => ownRouteRloc16 === routerRloc16)
-  );
+  const entries = members
+    .flatMap(({ routes }) => routes)
+    .filter((entry) => entry.rloc16 === routerRloc16);
+  const hasRouterAnswered = members.some(({ ownRouteRloc16 }) => ownRouteRloc16 === routerRloc16);
+  const hasOtherAddress =
+    rloc16 === routerRloc16 &&
+    entries.some((entry) => entry.extAddress !== null && entry.extAddress !== extAddress);
+  return entries.length > 0 && !hasRouterAnswered && !hasOtherAddress;
 }
 
 /** Lists the partition IDs that the evidence suggests for an accessory, most reliable first. */
 function listCandidateIds(
   report: ThreadReport,
-  network: Network,
-  observations: ObservationIndex,
-): (number | null | undefined)[] {
-  const findObserverId = (extAddress: string | null): number | null | undefined =>
-    findObservations(observations, extAddress)[0]?.observer.partitionId;
-  const ownIds = [report.partitionId, findObserverId(report.extAddress)];
-  const neighborAddress = report.neighbors[0]?.extAddress;
-  if (report.claimsRouter || !neighborAddress) return ownIds;
-
+  { reports, records }: Network,
+  index: ObservationIndex,
+): number[] {
+  const ownIds = [...listKnownIds([report]), ...listObserverIds(index, report.extAddress)];
+  const neighborIds = report.neighbors.flatMap(({ extAddress, isChild }) => {
+    if (extAddress === null || isChild) return [];
+    const neighbors = [...reports, ...records].filter((other) => other.extAddress === extAddress);
+    return [...listKnownIds(neighbors), ...listObserverIds(index, extAddress)];
+  });
   // A child's own ID can be stale beside a current row for its parent.
-  const isNeighbor = ({ extAddress }: { extAddress: string | null }): boolean =>
-    extAddress === neighborAddress;
-  const neighbor = network.reports.find(isNeighbor) ?? network.records.find(isNeighbor);
-  const neighborIds = [neighbor?.partitionId, findObserverId(neighborAddress)];
-  return report.neighbors.length === 1 ? [...neighborIds, ...ownIds] : [...ownIds, ...neighborIds];
+  const listsOnlyParent = !report.claimsRouter && report.neighbors.length === 1;
+  return listsOnlyParent ? [...neighborIds, ...ownIds] : [...ownIds, ...neighborIds];
 }
 
 function selectPartition(
   report: ThreadReport,
   network: Network,
   partitions: PartitionScope[],
-  observations: ObservationIndex,
+  index: ObservationIndex,
 ): PartitionScope | undefined {
-  if (partitions.length === 1) return partitions[0];
-  const [suggested] = listCandidateIds(report, network, observations).flatMap((id) =>
+  if (partitions.length === 1 && report.partitionId !== null) return partitions[0];
+  const [suggested] = listCandidateIds(report, network, index).flatMap((id) =>
     partitions.filter(({ partitionId }) => partitionId === id),
   );
-  const { rloc16 } = report;
-  if (suggested || rloc16 === null) return suggested;
-  const possible = partitions.filter((partition) => canContainRloc16(network, partition, rloc16));
-  return possible.length === 1 ? possible[0] : undefined;
-}
-
-function groupNetworks(
-  reports: ThreadReport[],
-  records: BorderRouterRecord[],
-  observations: ObservationIndex,
-): Network[] {
-  const extPanIdsByReport = inferNetworks(reports, observations);
-  const getExtPanId = (report: ThreadReport): string | null =>
-    extPanIdsByReport.get(report) ?? null;
-  const members = reports.filter(
-    (report) => getExtPanId(report) !== null || hasPositionEvidence(report),
+  if (suggested) return suggested;
+  // A second ID may belong to a partition in which no router answered.
+  const isUnanimous = listKnownIds([...network.reports, ...network.records]).length <= 1;
+  const possible = partitions.filter(
+    (partition) => isUnanimous || canContainRloc16(network, partition, report),
   );
-  const attachedRecords = records.filter(({ extPanId }) => extPanId !== null);
-  const extPanIds = [
-    ...members.map(getExtPanId),
-    ...attachedRecords.map(({ extPanId }) => extPanId),
-  ];
-  return uniq(extPanIds).map((extPanId) => ({
-    extPanId,
-    reports: members.filter((report) => getExtPanId(report) === extPanId),
-    records: attachedRecords.filter((record) => record.extPanId === extPanId),
-  }));
+  return possible.length === 1 ? possible[0] : undefined;
 }
 
 export function assignPartitions(
   reports: ThreadReport[],
   records: BorderRouterRecord[],
-  observations: ObservationIndex,
+  index: ObservationIndex,
 ): PartitionAssignment {
   const assignment: PartitionAssignment = { partitions: [], partitionsByReport: new Map() };
-  for (const network of groupNetworks(reports, records, observations)) {
-    const partitions = findPartitionIds(network, observations).map((partitionId) =>
+  for (const network of groupNetworks(reports, records, index)) {
+    const partitions = findPartitionIds(network, index).map((partitionId) =>
       createPartition(network, partitionId),
     );
     assignment.partitions.push(...partitions);
     for (const report of network.reports) {
-      const partition = selectPartition(report, network, partitions, observations);
+      const partition = selectPartition(report, network, partitions, index);
       assignment.partitionsByReport.set(report, partition);
     }
   }

@@ -2,8 +2,15 @@ import type { BorderRouterRecord } from '../../matter/decodeBorderRouter';
 import type { PartitionScope } from './assignPartitions';
 import type { NodeRegistry } from './NodeRegistry';
 
-function isInPartition(record: BorderRouterRecord, partition: PartitionScope): boolean {
-  return record.extPanId === partition.extPanId && record.partitionId === partition.partitionId;
+/** Returns the partition that `record` names, or else the only one of its network. */
+function findPartition(
+  { extPanId, partitionId }: BorderRouterRecord,
+  partitions: PartitionScope[],
+): PartitionScope | undefined {
+  if (extPanId === null) return undefined;
+  const candidates = partitions.filter((partition) => partition.extPanId === extPanId);
+  if (candidates.length === 1) return candidates[0];
+  return candidates.find((partition) => partition.partitionId === partitionId);
 }
 
 /** A partition has one leader, so the only record that advertises that role in it is that node. */
@@ -13,7 +20,8 @@ function matchAdvertisedLeader(
   partition: PartitionScope,
 ): void {
   const [record, ...otherRecords] = records.filter(
-    (candidate) => candidate.isAdvertisedLeader && isInPartition(candidate, partition),
+    ({ isAdvertisedLeader, partitionId }) =>
+      isAdvertisedLeader && (partitionId === null || partitionId === partition.partitionId),
   );
   if (!record || otherRecords.length > 0) return;
   const { extAddress } = record;
@@ -42,18 +50,14 @@ export function matchBorderRouters(
     const node = registry.findByAddress(record.extAddress);
     if (node) node.borderRouter = record;
   }
-  for (const partition of partitions) matchAdvertisedLeader(registry, records, partition);
+  for (const partition of partitions) {
+    const members = records.filter((record) => findPartition(record, partitions) === partition);
+    matchAdvertisedLeader(registry, members, partition);
+  }
 
   const matchedRecords = new Set(registry.nodes.map(({ borderRouter }) => borderRouter));
   for (const record of records.filter((candidate) => !matchedRecords.has(candidate))) {
-    const networkPartitions = partitions.filter(
-      ({ extPanId }) => extPanId !== null && extPanId === record.extPanId,
-    );
-    const partition =
-      networkPartitions.length === 1
-        ? networkPartitions[0]
-        : networkPartitions.find((candidate) => isInPartition(record, candidate));
-    const { extAddress } = record;
-    registry.addNode({ extAddress, partition: partition ?? null, borderRouter: record });
+    const partition = findPartition(record, partitions) ?? null;
+    registry.addNode({ extAddress: record.extAddress, partition, borderRouter: record });
   }
 }

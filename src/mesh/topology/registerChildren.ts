@@ -1,4 +1,5 @@
 import { getParentRloc16, getRouterRloc16, isRouterRloc16 } from '../../matter/rloc16';
+import { claimChildEntries } from './claimChildEntries';
 import type { ThreadReport } from './createThreadReports';
 import { findMostFrequent } from './findMostFrequent';
 import {
@@ -29,10 +30,20 @@ function findParentReference({ role, neighbors, routes }: ThreadReport): NodeRef
 function findParentInOwnTables(child: ReportingNode, registry: NodeRegistry): MeshNode | undefined {
   const reference = findParentReference(child.report);
   if (!reference) return undefined;
-  const parent = registry.resolveRouter(child.partition, reference);
-  const isAddressMatch =
-    reference.extAddress !== null && parent?.extAddress === reference.extAddress;
-  return isAddressMatch || !hasStalePartitionId(child) ? parent : undefined;
+  if (reference.extAddress === null && hasStalePartitionId(child)) return undefined;
+  return registry.resolveRouter(child.partition, reference);
+}
+
+/** A router ID can pass to another router, so the address that the child holds for it decides. */
+function findParentByRloc16(
+  { partition, report }: ReportingNode,
+  parentRloc16: number,
+  registry: NodeRegistry,
+): MeshNode | undefined {
+  const entry = report.routes.find(({ rloc16 }) => rloc16 === parentRloc16);
+  return entry?.extAddress
+    ? registry.resolveRouter(partition, entry)
+    : registry.findOrAddRouter(partition, parentRloc16);
 }
 
 function findParent(
@@ -41,7 +52,7 @@ function findParent(
   registry: NodeRegistry,
 ): MeshNode | undefined {
   if (child.rloc16 !== null) {
-    return registry.findOrAddRouter(child.partition, getParentRloc16(child.rloc16));
+    return findParentByRloc16(child, getParentRloc16(child.rloc16), registry);
   }
   const claimedParent = findParentInOwnTables(child, registry);
   const [latest] = childObservations;
@@ -94,7 +105,9 @@ export function registerChildren(
   for (const node of registry.listReportingNodes()) {
     if (!node.isRouter) attachReportingChild(node, registry, index);
   }
+  const claimedEntries = claimChildEntries(registry);
   for (const observation of observations) {
-    if (observation.entry.isChild) attachObservedChild(observation, registry);
+    const { entry } = observation;
+    if (entry.isChild && !claimedEntries.has(entry)) attachObservedChild(observation, registry);
   }
 }

@@ -1,4 +1,4 @@
-import { getRouterRloc16, isRouterRloc16 } from '../../matter/rloc16';
+import { getParentRloc16, getRouterRloc16, isRouterRloc16 } from '../../matter/rloc16';
 import type { PartitionScope } from './assignPartitions';
 import { findObservations, type Observation, type ObservationIndex } from './indexObservations';
 import {
@@ -54,6 +54,12 @@ function listRouterReferences(
     if (!report.claimsRouter) addReferences(partition, report.neighbors);
   }
   for (const { partition, report } of reporters) addReferences(partition, report.routes);
+  // A node whose RoutingRole still says child can have a router's RLOC16, or children of its own.
+  for (const { partition, report, extAddress } of reporters) {
+    const child = report.neighbors.find(({ isChild }) => isChild);
+    const rloc16 = child ? getParentRloc16(child.rloc16) : report.rloc16;
+    if (rloc16 !== null) addReferences(partition, [{ extAddress, rloc16 }]);
+  }
   return references;
 }
 
