@@ -1,20 +1,32 @@
-import { isUnmatchedBorderRouter } from '../devices';
-import type { DeviceSnapshot, Scan, Snapshot } from '../model';
+import { isAccessory, isUnmatchedBorderRouter } from '../devices';
+import { getPeerKey, indexLinks } from '../links';
+import type { DeviceSnapshot, Snapshot } from '../model';
 import type { Change } from './Change';
+import { collectUnreadKeys } from './collectUnreadKeys';
 import { compareDevice } from './compareDevice';
 import { compareLinks } from './compareLinks';
 import { compareWeakPoints } from './compareWeakPoints';
 import { type DeviceMatch, matchDevices } from './matchDevices';
 
-/** A border router that only discovery can find proves no change if the other discovery failed. */
+/**
+ * Lists the devices that `snapshot` has and `other` lacks. It omits those that `other` could not
+ * have found, because its discovery failed or no accessory linked to them was read.
+ */
 function listNodeChanges(
   kind: 'nodeAdded' | 'nodeRemoved',
   unmatchedDevices: DeviceSnapshot[],
-  otherScan: Scan,
+  snapshot: Snapshot,
+  other: Snapshot,
 ): Change[] {
-  return unmatchedDevices
-    .filter((device) => otherScan.discoveryError === null || !isUnmatchedBorderRouter(device))
-    .map(({ deviceKey }) => ({ kind, deviceKey }));
+  const linksByKey = indexLinks(snapshot.links);
+  const unreadKeys = collectUnreadKeys(other);
+  const isObservable = (device: DeviceSnapshot): boolean => {
+    if (isUnmatchedBorderRouter(device)) return other.scan.discoveryError === null;
+    const links = linksByKey.get(device.deviceKey);
+    if (isAccessory(device) || !links) return true;
+    return links.some((link) => !unreadKeys.has(getPeerKey(link, device.deviceKey)));
+  };
+  return unmatchedDevices.filter(isObservable).map(({ deviceKey }) => ({ kind, deviceKey }));
 }
 
 /**
@@ -43,8 +55,8 @@ export function compareSnapshots(older: Snapshot, newer: Snapshot): { changes: C
   const match = matchDevices(older.devices, newer.devices);
   return {
     changes: [
-      ...listNodeChanges('nodeAdded', match.newerOnly, older.scan),
-      ...listNodeChanges('nodeRemoved', match.olderOnly, newer.scan),
+      ...listNodeChanges('nodeAdded', match.newerOnly, newer, older),
+      ...listNodeChanges('nodeRemoved', match.olderOnly, older, newer),
       ...compareLeaders(older, newer, match),
       ...match.pairs.flatMap((pair) => compareDevice(...pair, match)),
       ...compareLinks(older.links, newer.links, match),

@@ -1,6 +1,7 @@
 import { differenceBy } from 'es-toolkit/array';
 import type { Snapshot, WeakPoint } from '../model';
 import type { Change } from './Change';
+import { collectUnreadKeys } from './collectUnreadKeys';
 import { getPairKey } from './compareLinks';
 import type { DeviceMatch } from './matchDevices';
 
@@ -15,23 +16,33 @@ function createChanges(
   return weakPoints.map(({ deviceKey, reason, peerKey }) => ({ kind, deviceKey, reason, peerKey }));
 }
 
+/** The rules skip a device whose data is missing, which is no evidence that it was healthy. */
+function listComparableWeakPoints({ weakPoints }: Snapshot, other: Snapshot): WeakPoint[] {
+  const unreadKeys = collectUnreadKeys(other);
+  return weakPoints.filter(
+    ({ deviceKey, peerKey }) => !unreadKeys.has(deviceKey) && !unreadKeys.has(peerKey),
+  );
+}
+
 export function compareWeakPoints(
   older: Snapshot,
   newer: Snapshot,
   { getNewerKey }: DeviceMatch,
 ): Change[] {
-  const olderWeakPoints = older.weakPoints.map((weakPoint) => ({
+  const convertKeys = (weakPoint: WeakPoint): WeakPoint => ({
     ...weakPoint,
     deviceKey: getNewerKey(weakPoint.deviceKey),
     peerKey: weakPoint.peerKey && getNewerKey(weakPoint.peerKey),
-  }));
-  // The rules skip a device whose data is missing, which is no evidence that it has recovered.
-  const unreadKeys = new Set<string | null>(
-    newer.devices.filter(({ readError }) => readError !== null).map(({ deviceKey }) => deviceKey),
+  });
+  const added = differenceBy(
+    listComparableWeakPoints(newer, older),
+    older.weakPoints.map(convertKeys),
+    getWeakPointKey,
   );
-  const added = differenceBy(newer.weakPoints, olderWeakPoints, getWeakPointKey);
-  const cleared = differenceBy(olderWeakPoints, newer.weakPoints, getWeakPointKey).filter(
-    ({ deviceKey, peerKey }) => !unreadKeys.has(deviceKey) && !unreadKeys.has(peerKey),
+  const cleared = differenceBy(
+    listComparableWeakPoints(older, newer).map(convertKeys),
+    newer.weakPoints,
+    getWeakPointKey,
   );
   return [...createChanges('weakPointAdded', added), ...createChanges('weakPointCleared', cleared)];
 }

@@ -1,3 +1,4 @@
+import { difference } from 'es-toolkit/array';
 import type { DeviceSnapshot } from '../model';
 
 export interface DeviceMatch {
@@ -5,7 +6,7 @@ export interface DeviceMatch {
   pairs: [DeviceSnapshot, DeviceSnapshot][];
   olderOnly: DeviceSnapshot[];
   newerOnly: DeviceSnapshot[];
-  /** Converts a device key of the older scan. The key of an unmatched device is returned as is. */
+  /** Converts the key of a mesh node of the older scan. An unmatched node keeps its key. */
   getNewerKey: (olderKey: string) => string;
 }
 
@@ -27,10 +28,14 @@ const MATCH_RULES: MatchRule[] = [
   },
 ];
 
-export function matchDevices(
+function hasRloc16({ rloc16 }: DeviceSnapshot): boolean {
+  return rloc16 !== null;
+}
+
+function applyMatchRules(
   olderDevices: DeviceSnapshot[],
   newerDevices: DeviceSnapshot[],
-): DeviceMatch {
+): Omit<DeviceMatch, 'getNewerKey'> {
   const pairs: DeviceMatch['pairs'] = [];
   const olderOnly = new Set(olderDevices);
   const newerOnly = new Set(newerDevices);
@@ -45,11 +50,35 @@ export function matchDevices(
       newerOnly.delete(newer);
     }
   }
-  const newerKeys = new Map(pairs.map(([older, newer]) => [older.deviceKey, newer.deviceKey]));
+  return { pairs, olderOnly: [...olderOnly], newerOnly: [...newerOnly] };
+}
+
+export function matchDevices(
+  olderDevices: DeviceSnapshot[],
+  newerDevices: DeviceSnapshot[],
+): DeviceMatch {
+  const { pairs, olderOnly, newerOnly } = applyMatchRules(olderDevices, newerDevices);
+
+  // A scan that cannot position an accessory or border router may hold its radio as an unnamed node.
+  const olderRadios = pairs.flatMap(([older, newer]) => (hasRloc16(newer) ? [] : older));
+  const newerRadios = pairs.flatMap(([older, newer]) => (hasRloc16(older) ? [] : newer));
+  const radios = applyMatchRules(
+    [...olderOnly, ...olderRadios].filter(hasRloc16),
+    [...newerOnly, ...newerRadios].filter(hasRloc16),
+  );
+  const newerKeys = new Map(
+    [...pairs, ...radios.pairs].map(([older, newer]) => [older.deviceKey, newer.deviceKey]),
+  );
   return {
     pairs,
-    olderOnly: [...olderOnly],
-    newerOnly: [...newerOnly],
+    olderOnly: difference(
+      olderOnly,
+      radios.pairs.map(([older]) => older),
+    ),
+    newerOnly: difference(
+      newerOnly,
+      radios.pairs.map(([, newer]) => newer),
+    ),
     getNewerKey: (olderKey) => newerKeys.get(olderKey) ?? olderKey,
   };
 }
