@@ -1,4 +1,6 @@
 import { range } from 'es-toolkit/math';
+import { mapAccessories, mergeCaptures } from '../../dev/homes/Capture';
+import { createCapture } from '../../dev/homes/createCapture';
 import { createRandomMesh } from '../../dev/homes/createRandomMesh';
 import { createScenario } from '../../dev/homes/scenarios';
 import { describeLayout, PHONE_GRAPH_SIZE } from '../../dev/replay/describeLayout';
@@ -103,6 +105,32 @@ test('devices without a position do not shrink the mesh', async () => {
   const layout = createLayout(await scanScript({ nodes: [...ROUTERS, ...unanswered] }));
 
   expect(layout.nodeScale).toBe(createLayout(await scanScript({ nodes: ROUTERS })).nodeScale);
+});
+
+test('100 devices without a position are each at least 5 pt wide', async () => {
+  const nodes = range(100).map((index) => ({
+    name: `Sensor ${index}`,
+    rloc16: 1 + index,
+    status: 'timeout',
+  }));
+
+  const layout = createLayout(await scanScript({ nodes }));
+
+  expect(layout.nodes.filter(({ radius }) => radius >= 2.5)).toHaveLength(100);
+});
+
+test('16 routers with long names in 4 crowded partitions have no defect', async () => {
+  const partitions = [10, 2, 2, 2].map((routerCount, partitionId) =>
+    createCapture({
+      ...createRandomMesh({ seed: partitionId, routerCount, childCount: 8 * routerCount }),
+      partitionId,
+    }),
+  );
+  const capture = mapAccessories(mergeCaptures(...partitions), ({ name }) => ({
+    name: `${name} by the upstairs window`,
+  }));
+
+  expect(findLayoutDefects(await scanCapture(capture), PHONE_GRAPH_SIZE)).toEqual([]);
 });
 
 test('only the links on likely paths are emphasized', async () => {

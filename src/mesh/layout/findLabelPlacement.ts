@@ -2,7 +2,7 @@ import { minBy, sortBy } from 'es-toolkit/array';
 import { getDisplayName, isAccessory, isRouter } from '../devices';
 import { type Box, createBox, type Point } from './geometry';
 import type { LabelPlacement, LabelText, LayoutNode } from './GraphLayout';
-import { getFullRadius, getOuterRadius, isMajorDevice } from './nodeMetrics';
+import { getCrownBadge, getFullRadius, getOuterRadius, isMajorDevice } from './nodeMetrics';
 import type { ObstacleIndex } from './ObstacleIndex';
 import { wrapLabelText } from './wrapLabelText';
 
@@ -51,6 +51,7 @@ interface PlacementOptions {
   isRequired: boolean;
   /** The direction that the node's children will take, in radians. */
   avoidedAngle?: number;
+  maxWidth?: number;
 }
 
 /** Lower numbers are labelled first. */
@@ -75,8 +76,16 @@ export function createLabelText(
   return wrapLabelText(getDisplayName(node.device), fontSize, maxWidth, prefersTwoLines);
 }
 
+/** How far `node` reaches in `direction`. A leader's crown protrudes above its right half. */
+function getNodeExtent(node: LayoutNode, direction: Point): number {
+  const isCrownSide = node.device.role === 'leader' && direction.x >= 0 && direction.y < 0;
+  if (!isCrownSide) return getOuterRadius(node);
+  const crown = getCrownBadge(node);
+  return Math.max(node.y - crown.y + crown.radius, getOuterRadius(node));
+}
+
 export function getLabelBox(node: LayoutNode, { text, direction }: LabelPlacement): Box {
-  const offset = getOuterRadius(node) + LABEL_GAP;
+  const offset = getNodeExtent(node, direction) + LABEL_GAP;
   // A corner label starts just beside the node's center line, where it clears a vertical link.
   const offsetX = direction.y === 0 ? offset : 2 * LABEL_GAP;
   const x = node.x + direction.x * (offsetX + text.width / 2) - text.width / 2;
@@ -99,7 +108,7 @@ function orderDirections(avoidedAngle: number): Point[] {
 export function findLabelPlacement(
   node: LayoutNode,
   obstacles: ObstacleIndex,
-  { isRequired, avoidedAngle }: PlacementOptions,
+  { isRequired, avoidedAngle, maxWidth = DEFAULT_MAX_WIDTH }: PlacementOptions,
 ): LabelPlacement | undefined {
   const { device, radius, isWeakPoint } = node;
   const isEnlarged = radius > getFullRadius(device);
@@ -107,6 +116,7 @@ export function findLabelPlacement(
   const directions = avoidedAngle === undefined ? DIRECTIONS : orderDirections(avoidedAngle);
 
   for (const format of isRequired ? REQUIRED_FORMATS : OPTIONAL_FORMATS) {
+    if (format.maxWidth > maxWidth) continue;
     const text = createLabelText(node, format.maxWidth, format.prefersTwoLines);
     const coveringPlacements: { placement: LabelPlacement; crossingCount: number }[] = [];
     for (const direction of directions) {

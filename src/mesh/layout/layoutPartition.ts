@@ -52,6 +52,7 @@ export function layoutPartition(
   content: PartitionContent,
   region: Box,
   nodeScale: number,
+  maxLabelWidth: number,
 ): boolean {
   const families = sortBy(content.families, [({ router }) => getLabelRank(router)]);
   for (const node of families.flatMap(({ router, children }) => [router, ...children])) {
@@ -75,6 +76,7 @@ export function layoutPartition(
     router.reservedLabel = findLabelPlacement(router, obstacles, {
       isRequired: true,
       avoidedAngle,
+      maxWidth: maxLabelWidth,
     });
     if (router.reservedLabel) obstacles.addBox(getLabelBox(router, router.reservedLabel));
   }

@@ -19,8 +19,9 @@ const BASE_WEIGHT_FRACTION = 0.45;
 const SHRINK_FACTOR = 0.85;
 const MAX_ATTEMPT_COUNT = 24;
 
-/** After this many attempts, a required label that still has no room is left out. */
+/** From this attempt on, labels that have no room are shortened, and failing that left out. */
 const LABEL_ATTEMPT_COUNT = 4;
+const SHORTENED_LABEL_WIDTHS = [56, 40];
 
 export interface PartitionGroup extends PartitionContent {
   partition: Partition;
@@ -65,6 +66,26 @@ function estimateNodeScale(families: RouterFamily[], view: Box): number {
   return Math.min(Math.sqrt(nodeArea / getClusterArea(families)), maxScale);
 }
 
+function hasRequiredLabels(families: RouterFamily[]): boolean {
+  return families.every(
+    ({ router, isLabelRequired }) => !isLabelRequired || router.reservedLabel !== undefined,
+  );
+}
+
+/** Retries at each of `labelWidths` while a label is missing. Returns false if a node does not fit. */
+function layoutTile(
+  tile: PartitionGroup & LayoutGroup,
+  nodeScale: number,
+  labelWidths: number[],
+): boolean {
+  const region = getGroupContentBox(tile.box);
+  for (const maxLabelWidth of [Infinity, ...labelWidths]) {
+    if (!layoutPartition(tile, region, nodeScale, maxLabelWidth)) return false;
+    if (hasRequiredLabels(tile.families)) break;
+  }
+  return true;
+}
+
 /**
  * Gives each partition a tile of `region`, and shrinks the nodes of all of them until they fit.
  * The first size depends on `view`, so that the row below `region` does not reduce it.
@@ -78,13 +99,10 @@ export function layoutPartitions(
   const families = groups.flatMap((group) => group.families);
   let nodeScale = estimateNodeScale(families, view);
   for (let attempt = 1; attempt <= MAX_ATTEMPT_COUNT; attempt++) {
-    const doNodesFit = tiles.every((tile) =>
-      layoutPartition(tile, getGroupContentBox(tile.box), nodeScale),
-    );
-    const doLabelsFit = families.every(
-      ({ router, isLabelRequired }) => !isLabelRequired || router.reservedLabel !== undefined,
-    );
-    if (doNodesFit && (doLabelsFit || attempt >= LABEL_ATTEMPT_COUNT)) break;
+    const mayShortenLabels = attempt >= LABEL_ATTEMPT_COUNT;
+    const labelWidths = mayShortenLabels ? SHORTENED_LABEL_WIDTHS : [];
+    const doNodesFit = tiles.every((tile) => layoutTile(tile, nodeScale, labelWidths));
+    if (doNodesFit && (mayShortenLabels || hasRequiredLabels(families))) break;
     nodeScale *= SHRINK_FACTOR;
   }
   return { groups: tiles.map(({ partition, box }) => ({ partition, box })), nodeScale };
