@@ -30,8 +30,16 @@ async function scanFile(filePath: string, previous?: Snapshot): Promise<Snapshot
 async function replayCaptures(): Promise<void> {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
-    options: { format: { type: 'string', default: 'export' }, previous: { type: 'string' } },
+    options: {
+      format: { type: 'string', default: 'export' },
+      previous: { type: 'string' },
+      help: { type: 'boolean', short: 'h' },
+    },
   });
+  if (values.help) {
+    console.log(USAGE);
+    return;
+  }
   const format = REPLAY_FORMATS.get(values.format.trim().toLowerCase());
   if (!format) throw new Error(`Unknown format: format=${values.format}\n${USAGE}`);
   if (positionals.length === 0) throw new Error(USAGE);
@@ -45,5 +53,10 @@ async function replayCaptures(): Promise<void> {
     }
   }
 }
+
+// A reader such as `head` closes the pipe when it has enough output.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') reportError(error);
+});
 
 replayCaptures().catch(reportError);
