@@ -33,7 +33,7 @@ describe('a child that reports neither its address nor its RLOC16', () => {
 });
 
 test.each([
-  ['a child', {}, [{ name: 'Button', rloc16: 0x1001 }]],
+  ['a child', {}, [{ name: 'Other', rloc16: 0x1001, type: 'foreign' }]],
   ["a router's RLOC16", { '0/53/64': 0x1000 }, []],
 ])(
   'an accessory that says REED but has %s is the router of its own route row',
