@@ -45,6 +45,18 @@ describe('parent links', () => {
     expect(listLinkNames(snapshot)).toEqual(['Blind - Hub']);
   });
 
+  test("a sleepy child's parent row is a link even when it is weeks old", async () => {
+    const attributes = {
+      '0/53/7': [createNeighborRow({ name: 'Hub', rloc16: 0x0400, ageSec: 1_400_000 })],
+    };
+
+    const snapshot = await scanScript({
+      nodes: [HUB, { name: 'Button', rloc16: 0x0401, attributes }],
+    });
+
+    expect(listLinkNames(snapshot)).toEqual(['Button - Hub']);
+  });
+
   test('the RLOC address places an accessory that hides its diagnostics', async () => {
     const attributes = {
       '0/51/0': createInterfaces({ ipv6Addresses: [createLocatorAddress('0405')] }),
@@ -123,6 +135,17 @@ describe('router links', () => {
     const { links } = await scanScript({ nodes: [{ ...PLUG, attributes }, LAMP] });
 
     expect(links).toEqual([]);
+  });
+
+  test('a router that one route table omits keeps the link that another table lists', async () => {
+    const attributes = { '0/53/8': [createRouteRow({ rloc16: 0x2000 })] };
+
+    const snapshot = await scanScript({
+      nodes: [HUB, PLUG, { ...LAMP, attributes }],
+      routerLinks: [[0x0400, 0x1000, 3]],
+    });
+
+    expect(listLinkNames(snapshot)).toEqual(['Hub - Plug']);
   });
 
   test('a pair that lists each other is one link with a quality at each end', async () => {
