@@ -7,7 +7,7 @@ const PROJECT_DIRECTORY = path.join(__dirname, '../..');
 const START_TIMEOUT_MS = 120_000;
 const POLL_INTERVAL_MS = 250;
 
-export interface DevServer {
+interface DevServer {
   url: string;
   stop: () => void;
 }

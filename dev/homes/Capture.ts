@@ -32,7 +32,9 @@ export const captureSchema = z.object({
       'Accessory IDs must be unique',
     ),
   borderRouters: z
-    .array(z.object({ serviceName: z.string(), txt: z.record(z.string(), z.string()) }))
+    .array(
+      z.object({ serviceName: z.string(), txt: z.record(z.string(), z.string().toLowerCase()) }),
+    )
     .default([]),
 });
 

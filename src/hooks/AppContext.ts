@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 import type { Services } from '../services/Services';
 import type { Stores } from '../stores/createStores';
 
-export interface AppContextValue {
+interface AppContextValue {
   services: Services;
   stores: Stores;
 }

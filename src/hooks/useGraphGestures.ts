@@ -12,7 +12,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import type { Point, Size } from '../mesh/layout/geometry';
 
 /** A layout point `p` is on screen at `p * zoom + (x, y)`. */
-export interface Viewport extends Point {
+interface Viewport extends Point {
   zoom: number;
 }
 

@@ -2,7 +2,7 @@ import type { Snapshot } from './model';
 
 const EXPORT_FORMAT_VERSION = 1;
 
-export type ScanExport = { formatVersion: number } & Snapshot;
+type ScanExport = { formatVersion: number } & Snapshot;
 
 /** The document that users' scripts read; docs/export-format.md describes it. */
 export function createExport(snapshot: Snapshot): ScanExport {

@@ -12,7 +12,7 @@ export function listNicknameKeys(device: DeviceSnapshot): string[] {
 }
 
 /** Trims the text and collapses inner whitespace, including pasted line breaks and zero-width spaces. */
-export function normalizeNickname(text: string): string {
+function normalizeNickname(text: string): string {
   return text.replace(/[\s\u200b]+/g, ' ').trim();
 }
 

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Switch } from 'react-native-paper';
 import { ListRow } from '../ui/ListRow';
-import { Touchable } from '../ui/Touchable';
+import { SwitchControl } from '../ui/SwitchControl';
 
 const LABEL = 'Include names';
 
@@ -11,29 +9,17 @@ interface IncludeNamesRowProps {
   onChange: (value: boolean) => void;
 }
 
-/** The whole row is the control, because a switch alone is under the minimum touch size. */
 export function IncludeNamesRow({ value, onChange }: IncludeNamesRowProps): ReactElement {
   const subtitle = value ? 'Of devices, rooms and networks' : 'Names stay on this phone';
   return (
-    <Touchable
-      role="switch"
-      aria-label={LABEL}
-      aria-checked={value}
-      accessibilityHint={subtitle}
-      onPress={() => onChange(!value)}
-    >
-      <View aria-hidden style={styles.content}>
-        <ListRow
-          icon="tag-outline"
-          title={LABEL}
-          subtitle={subtitle}
-          trailing={<Switch value={value} />}
-        />
-      </View>
-    </Touchable>
+    <SwitchControl
+      label={LABEL}
+      hint={subtitle}
+      isOn={value}
+      onChange={onChange}
+      renderContent={(switchElement) => (
+        <ListRow icon="tag-outline" title={LABEL} subtitle={subtitle} trailing={switchElement} />
+      )}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  content: { pointerEvents: 'none' },
-});

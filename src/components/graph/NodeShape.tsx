@@ -44,6 +44,10 @@ export function NodeShape({
 
   return (
     <>
+      {/* Hides the links under a dimmed node. */}
+      {opacity < 1 && (
+        <Rect {...getOutlineProps(radius)} opacity={1} fill={theme.colors.background} />
+      )}
       {node.isWeakPoint && (
         <Rect
           testID={`weak-point-ring:${device.deviceKey}`}

@@ -1,7 +1,7 @@
 import type { Theme } from '../../constants/theme';
 import { describeLinkQuality } from '../../format/describeLinkQuality';
 
-export interface EdgeStroke {
+interface EdgeStroke {
   stroke: string;
   strokeWidth: number;
   strokeDasharray?: number[];

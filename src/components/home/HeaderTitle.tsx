@@ -29,7 +29,7 @@ export function HeaderTitle({ title, subtitle, hasMenu = false }: HeaderTitlePro
         {hasMenu && <Icon name="chevron-down" color={colors.onHeader} size={22} />}
       </View>
       {subtitle ? (
-        <AppText {...lineProps} variant="secondary" color="onHeaderSecondary">
+        <AppText {...lineProps} numberOfLines={2} variant="secondary" color="onHeaderSecondary">
           {subtitle}
         </AppText>
       ) : null}

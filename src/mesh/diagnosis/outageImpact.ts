@@ -3,7 +3,7 @@ import type { DeviceSnapshot, Link } from '../model';
 import { isUsableLink } from './findUplinks';
 import { hasUnmatchedBorderRouter, listMatchedBorderRouterKeys } from './likelyPaths';
 
-export interface OutageImpact {
+interface OutageImpact {
   /** The router's children, which would need a new parent. */
   children: DeviceSnapshot[];
   /** Other devices left with no known path, or null if the paths are not known well enough. */

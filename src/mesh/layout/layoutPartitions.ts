@@ -97,12 +97,14 @@ export function layoutPartitions(
 ): { groups: LayoutGroup[]; nodeScale: number } {
   const tiles = tileGroups(groups, region);
   const families = groups.flatMap((group) => group.families);
+  // With less than a label's area for each router, no retry can make room for the labels.
+  const isCrowded = getBoxArea(view) < LABEL_AREA * families.length;
   let nodeScale = estimateNodeScale(families, view);
   for (let attempt = 1; attempt <= MAX_ATTEMPT_COUNT; attempt++) {
-    const mayShortenLabels = attempt >= LABEL_ATTEMPT_COUNT;
-    const labelWidths = mayShortenLabels ? SHORTENED_LABEL_WIDTHS : [];
+    const isLastLabelAttempt = isCrowded || attempt >= LABEL_ATTEMPT_COUNT;
+    const labelWidths = isLastLabelAttempt && !isCrowded ? SHORTENED_LABEL_WIDTHS : [];
     const doNodesFit = tiles.every((tile) => layoutTile(tile, nodeScale, labelWidths));
-    if (doNodesFit && (mayShortenLabels || hasRequiredLabels(families))) break;
+    if (doNodesFit && (isLastLabelAttempt || hasRequiredLabels(families))) break;
     nodeScale *= SHRINK_FACTOR;
   }
   return { groups: tiles.map(({ partition, box }) => ({ partition, box })), nodeScale };

@@ -12,7 +12,7 @@ const CHILD_MARGIN = 1;
 const MAX_ANGLE_STEP = 0.72;
 
 /** The widest angular gap between the emphasized links of a router, in radians. */
-export interface Gap {
+interface Gap {
   centerAngle: number;
   width: number;
 }

@@ -13,7 +13,7 @@ import type { LayoutNode } from './GraphLayout';
 import { removeCrossings } from './removeCrossings';
 
 /** A router, and the radius that it needs for its children and its label. */
-export interface Cluster {
+interface Cluster {
   router: LayoutNode;
   radius: number;
 }

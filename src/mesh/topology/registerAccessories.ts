@@ -32,6 +32,7 @@ export function correctAddresses(
     const { report, partition } = node;
     if (report.isAddressReliable || findObservations(index, node.extAddress).length > 0) continue;
     const rloc16 = report.rloc16 ?? report.ownRouteRloc16;
+    if (rloc16 === null) continue;
     const extAddress = observations.find(
       ({ observer, entry }) =>
         entry.rloc16 === rloc16 &&

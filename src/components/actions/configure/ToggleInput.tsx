@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Switch } from 'react-native-paper';
-import { Touchable } from '../../ui/Touchable';
+import { StyleSheet } from 'react-native';
+import { SwitchControl } from '../../ui/SwitchControl';
 
 interface ToggleInputProps {
   label: string;
@@ -10,25 +9,16 @@ interface ToggleInputProps {
   isDisabled: boolean;
 }
 
-/** A switch inside a full-size touch target. */
-export function ToggleInput({ label, isOn, onChange, isDisabled }: ToggleInputProps): ReactElement {
+export function ToggleInput({ onChange, ...switchProps }: ToggleInputProps): ReactElement {
   return (
-    <Touchable
-      role="switch"
-      aria-label={label}
-      aria-checked={isOn}
-      disabled={isDisabled}
-      onPress={() => onChange(isOn ? 0 : 1)}
+    <SwitchControl
+      {...switchProps}
+      onChange={(isOn) => onChange(isOn ? 1 : 0)}
       style={styles.target}
-    >
-      <View aria-hidden style={styles.switch}>
-        <Switch value={isOn} disabled={isDisabled} />
-      </View>
-    </Touchable>
+    />
   );
 }
 
 const styles = StyleSheet.create({
   target: { justifyContent: 'center', marginVertical: -8 },
-  switch: { pointerEvents: 'none' },
 });
