@@ -1,8 +1,8 @@
 import { Cluster } from '../../src/matter/clusters';
 import { MatterStatus, TIME_NOT_ACCEPTED_STATUS } from '../../src/matter/statusCodes';
+import { ACCESSORY_TIMEOUT_MS } from '../../src/services/home/applyTimeout';
 import { HomeError } from '../../src/services/home/HomeError';
 import type { HomeTransport } from '../../src/services/home/HomeTransport';
-import { ACCESSORY_TIMEOUT_MS } from '../../src/services/home/limitDuration';
 import type { Capture } from '../homes/Capture';
 import type { FakeSettingsStore } from './createFakeSettingsStore';
 import { createRefusal } from './createRefusal';

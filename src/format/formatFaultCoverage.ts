@@ -1,7 +1,6 @@
-import { isAccessory } from '../mesh/devices';
+import { hasAnsweredInFull, isAccessory } from '../mesh/devices';
 import type { DeviceSnapshot } from '../mesh/model';
 import { formatAccessoryCount } from './formatCount';
-import { hasAnsweredInFull } from './formatMissingValue';
 
 function formatSentence(count: number, singular: string, plural = singular): string | null {
   if (count === 0) return null;

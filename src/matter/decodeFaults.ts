@@ -44,7 +44,7 @@ const FAULT_LISTS = [
 /** The Thread cluster numbers its network faults differently. */
 const THREAD_FAULT_NAMES = ['unspecified', 'linkDown', 'hardwareFailure', 'networkJammed'];
 
-function nameFaults(codes: number[] | null, group: string, names: string[]): string[] {
+function formatFaultCodes(codes: number[] | null, group: string, names: string[]): string[] {
   return (codes ?? []).map((code) => `${group}:${names[code] ?? code}`);
 }
 
@@ -56,8 +56,8 @@ export function decodeFaults(clusters: ClusterIndex, threadFaultCodes: number[] 
     names,
   }));
   const activeFaults = uniq([
-    ...lists.flatMap(({ codes, group, names }) => nameFaults(codes, group, names)),
-    ...nameFaults(threadFaultCodes, 'network', THREAD_FAULT_NAMES),
+    ...lists.flatMap(({ codes, group, names }) => formatFaultCodes(codes, group, names)),
+    ...formatFaultCodes(threadFaultCodes, 'network', THREAD_FAULT_NAMES),
   ]);
   // The reference SDK never fills the Thread list, so an empty one is no evidence of health.
   const reportsFaults = activeFaults.length > 0 || lists.some(({ codes }) => codes !== null);

@@ -1,6 +1,6 @@
 import { Buffer } from 'buffer/';
 
-// Each decoder returns null for an absent or malformed value, so that damage costs only that value.
+// Each decoder returns null for an absent or malformed value, which leaves other values usable.
 
 export type Struct = Record<number, unknown>;
 

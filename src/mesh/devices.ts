@@ -37,3 +37,8 @@ export function isPossibleThreadAccessory(device: DeviceSnapshot): boolean {
 export function isLowBattery(batteryPercent: number | null): boolean {
   return batteryPercent !== null && batteryPercent < LOW_BATTERY_PERCENT;
 }
+
+/** A refusal is an answer, while a read that ended early does not show what a device supports. */
+export function hasAnsweredInFull({ reachable, readError }: DeviceSnapshot): boolean {
+  return reachable && (readError === null || readError === 'refused');
+}

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { AiDiagnosis } from '../components/ai/AiDiagnosis';
 import { MissingKeyNotice } from '../components/ai/MissingKeyNotice';
+import { useAiResults } from '../components/ai/useAiResults';
 import { UnreadableScan } from '../components/history/UnreadableScan';
 import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
 import { ListSkeleton } from '../components/ui/ListSkeleton';
-import { useAiResults } from '../hooks/useAiResults';
 import { useAppStore } from '../hooks/useAppStore';
 import { useGoBack } from '../hooks/useGoBack';
 import { useScanAnalysis } from '../hooks/useScanAnalysis';

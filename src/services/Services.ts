@@ -5,7 +5,7 @@ import type { LlmClient } from './llm/LlmClient';
 import type { Phone } from './Phone';
 import type { KeyValueStorage } from './storage/KeyValueStorage';
 
-/** Everything through which the app touches the outside. The entry point supplies it. */
+/** Every external dependency of the app. The entry point injects them. */
 export interface Services {
   homeGateway: HomeGateway;
   billing: Billing;

@@ -96,13 +96,13 @@ export function createAiResultsSlice(context: AiSliceContext): AiResultsSlice {
       controllersByScanId.set(scanId, controller);
       set({ analyzingScanIds: [...controllersByScanId.keys()] });
       // iOS suspends the app when the screen locks, which would drop the connection.
-      const releaseScreen = phone.keepScreenAwake();
+      const releaseWakeLock = phone.keepScreenAwake();
 
       await get().loadResults(scanId);
       const result = await requestResult(request, controller.signal);
       await saveResult(result);
 
-      releaseScreen();
+      releaseWakeLock();
       controllersByScanId.delete(scanId);
       const earlierResults = get().resultsByScanId[scanId] ?? [];
       setResults(scanId, pruneResults([summarizeResult(result), ...earlierResults]));

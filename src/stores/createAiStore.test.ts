@@ -19,11 +19,11 @@ import { createStores } from './createStores';
 /** Creates the stores with one stored scan and an Anthropic key. */
 async function createFixture(fakeSettings = {}) {
   const entries = new Map();
-  const releaseScreen = jest.fn();
+  const releaseWakeLock = jest.fn();
   const settings = createFakeSettingsStore(fakeSettings);
   const services = createFakeServices(settings, createFakeTransport(settings), {
     storage: createMemoryStorage(entries),
-    phone: { keepScreenAwake: () => releaseScreen, playHaptic: jest.fn() },
+    phone: { keepScreenAwake: () => releaseWakeLock, playHaptic: jest.fn() },
   });
   const { ai, snapshots, messages } = createStores(services);
   const snapshot = await scanSimulatedCapture('five-accessories');
@@ -41,7 +41,7 @@ async function createFixture(fakeSettings = {}) {
     settings,
     entries,
     scanId,
-    releaseScreen,
+    releaseWakeLock,
     analyzeScan,
     getMessages,
   };
@@ -133,11 +133,11 @@ test('keeps aiResultId on the last good answer after a failure', async () => {
 });
 
 test('lets the screen sleep again after a failure', async () => {
-  const { releaseScreen, analyzeScan } = await createFixture({ llmOutcome: 'timeout' });
+  const { releaseWakeLock, analyzeScan } = await createFixture({ llmOutcome: 'timeout' });
 
   await analyzeScan();
 
-  expect(releaseScreen).toHaveBeenCalledTimes(1);
+  expect(releaseWakeLock).toHaveBeenCalledTimes(1);
 });
 
 test('stores nothing for an earlier scan that was deleted during the request', async () => {

@@ -34,14 +34,15 @@ export function createProStore(
 ): StoreApi<ProState> {
   const storedEntitlement = createStoredValue(storage, StorageKey.entitlement, entitlementSchema);
   const { showMessage } = messages.getState();
-  let answerCount = 0;
+  /** Incremented by each definite answer from the store. */
+  let entitlementVersion = 0;
 
   return createStore((set, get) => {
     /** Applies a definite answer from the store. */
     async function saveEntitlement(proUnlocked: boolean): Promise<void> {
       const isNewUnlock = proUnlocked && !get().proUnlocked;
       const entitlement = { proUnlocked, verifiedAt: new Date().toISOString() };
-      answerCount += 1;
+      entitlementVersion += 1;
       set(entitlement);
       if (isNewUnlock) {
         set({ isPurchasePending: false });
@@ -72,14 +73,14 @@ export function createProStore(
 
       loadEntitlement: async () => {
         const entitlement = await storedEntitlement.read().catch(() => null);
-        if (entitlement && answerCount === 0) set(entitlement);
+        if (entitlement && entitlementVersion === 0) set(entitlement);
       },
 
       verifyEntitlement: async () => {
-        const initialAnswerCount = answerCount;
+        const initialVersion = entitlementVersion;
         const isEntitled = await billing.isEntitled().catch(() => null);
         // A purchase that completed during the query is newer than the query's answer.
-        if (isEntitled === null || answerCount !== initialAnswerCount) return;
+        if (isEntitled === null || entitlementVersion !== initialVersion) return;
         if (get().proUnlocked && !isEntitled) {
           showMessage(
             'The store no longer lists your purchase, so Pro is locked. Your saved scans are kept.',

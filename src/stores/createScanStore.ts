@@ -34,14 +34,14 @@ export function createScanStore(
     /** Starts the side effects of a running scan. Aborting the returned signal ends them. */
     function beginScan(): AbortSignal {
       controller = new AbortController();
-      const releaseScreen = phone.keepScreenAwake();
+      const releaseWakeLock = phone.keepScreenAwake();
       // The timers of a suspended app all expire on resume, and every open read would time out.
       const unsubscribe = phone.onAppState('background', () => {
         get().stopScan();
         messages.getState().showMessage('The scan stopped because you left Meshglass.');
       });
       controller.signal.addEventListener('abort', () => {
-        releaseScreen();
+        releaseWakeLock();
         unsubscribe();
         set({ isScanning: false, progress: null });
       });

@@ -5,7 +5,7 @@ import type { Services } from '../services/Services';
 import { ScanRepository, type ScanUpdate } from '../services/storage/ScanRepository';
 
 /** Compare needs two scans besides the latest. */
-const MAX_OPENED_SCAN_COUNT = 2;
+const MAX_CACHED_SCAN_COUNT = 2;
 
 export interface SnapshotState {
   isLoaded: boolean;
@@ -40,12 +40,12 @@ export function createSnapshotStore(
       'The list of saved scans could not be updated. No scan was lost, but your phone may be out of space.',
     ),
   );
-  let openedSnapshots: Snapshot[] = [];
+  let cachedSnapshots: Snapshot[] = [];
 
   return createStore((set, get) => {
     const refreshScans = (): void => set({ scans: repository.listScans() });
-    const closeSnapshot = (scanId: string): void => {
-      openedSnapshots = openedSnapshots.filter(({ scan }) => scan.id !== scanId);
+    const evictSnapshot = (scanId: string): void => {
+      cachedSnapshots = cachedSnapshots.filter(({ scan }) => scan.id !== scanId);
     };
     const updateLatest = (scanId: string, update: ScanUpdate): void => {
       const { latest } = get();
@@ -86,10 +86,10 @@ export function createSnapshotStore(
         const { latest } = get();
         if (latest?.scan.id === scanId) return latest;
         const snapshot =
-          openedSnapshots.find(({ scan }) => scan.id === scanId) ??
+          cachedSnapshots.find(({ scan }) => scan.id === scanId) ??
           (await repository.readSnapshot(scanId));
-        closeSnapshot(scanId);
-        openedSnapshots = [snapshot, ...openedSnapshots].slice(0, MAX_OPENED_SCAN_COUNT);
+        evictSnapshot(scanId);
+        cachedSnapshots = [snapshot, ...cachedSnapshots].slice(0, MAX_CACHED_SCAN_COUNT);
         return snapshot;
       },
 
@@ -98,14 +98,14 @@ export function createSnapshotStore(
         const isUnsaved = latest?.scan.id === scanId && !scans.some(({ id }) => id === scanId);
         if (isUnsaved) await repository.saveSnapshot(applyScanUpdate(latest, update));
         else await repository.updateScan(scanId, update);
-        closeSnapshot(scanId);
+        evictSnapshot(scanId);
         updateLatest(scanId, update);
         refreshScans();
       },
 
       deleteScan: async (scanId) => {
         await repository.deleteScan(scanId);
-        closeSnapshot(scanId);
+        evictSnapshot(scanId);
         refreshScans();
       },
     };

@@ -112,11 +112,11 @@ test('writes once when Apply is tapped twice', async () => {
 test('keeps the screen awake until a write ends', async () => {
   const { services, changeSettings } = await editFadeTime({ latency: 'stalled' });
   await pressControl('Apply');
-  services.phone.releaseScreen.mockClear();
+  services.phone.releaseWakeLock.mockClear();
 
   await changeSettings({ latency: 'instant' });
 
-  expect(services.phone.releaseScreen).toHaveBeenCalledTimes(1);
+  expect(services.phone.releaseWakeLock).toHaveBeenCalledTimes(1);
 });
 
 test('shows the accessory’s reason for a refusal', async () => {

@@ -66,11 +66,11 @@ describe('a running scan', () => {
 
   test('keeps the screen awake until it ends', async () => {
     const { services, changeSettings } = await renderScannedApp({ capture, latency: 'stalled' });
-    expect(services.phone.releaseScreen).not.toHaveBeenCalled();
+    expect(services.phone.releaseWakeLock).not.toHaveBeenCalled();
 
     await changeSettings({ latency: 'instant' });
 
-    expect(services.phone.releaseScreen).toHaveBeenCalledTimes(1);
+    expect(services.phone.releaseWakeLock).toHaveBeenCalledTimes(1);
   });
 
   test('stops in the background, and says why when the app returns', async () => {

@@ -17,9 +17,9 @@ export async function advanceTime(durationMs = 50) {
 function createTestPhone() {
   const listeners = { active: new Set(), background: new Set() };
   return {
-    releaseScreen: jest.fn(),
+    releaseWakeLock: jest.fn(),
     keepScreenAwake() {
-      return this.releaseScreen;
+      return this.releaseWakeLock;
     },
     playHaptic: jest.fn(),
     openSystemSettings: jest.fn(),

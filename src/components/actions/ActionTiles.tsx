@@ -8,7 +8,7 @@ const TOOLTIP_DURATION_MS = 5000;
 
 interface ActionTilesProps {
   tiles: ActionTileProps[];
-  /** Stands beside a single tile, in the space of the others. */
+  /** Rendered beside a single tile, in the space of the others. */
   note?: string;
 }
 

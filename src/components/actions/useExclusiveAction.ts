@@ -23,9 +23,9 @@ export function useExclusiveAction(action: () => Promise<void>): ExclusiveAction
     if (isRunningRef.current) return;
     updateRunning(true);
     // iOS suspends the app when the screen locks, and the open request would time out on resume.
-    const releaseScreen = phone.keepScreenAwake();
+    const releaseWakeLock = phone.keepScreenAwake();
     void action().finally(() => {
-      releaseScreen();
+      releaseWakeLock();
       updateRunning(false);
     });
   }

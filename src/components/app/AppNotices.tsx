@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useIsInBackground } from '../../hooks/useIsInBackground';
 import { HistoryLimitDialog } from '../history/HistoryLimitDialog';
 import { ScanProblemDialog } from '../scan/ScanProblemDialog';
 import { MessageSnackbar } from './MessageSnackbar';
+import { useIsInBackground } from './useIsInBackground';
 
 /**
  * The dialogs and messages that belong to no screen. They are deferred until they can be seen:

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { formatFault } from '../../format/formatFault';
-import { hasAnsweredInFull } from '../../format/formatMissingValue';
+import { hasAnsweredInFull } from '../../mesh/devices';
 import type { DeviceSnapshot } from '../../mesh/model';
 import { ListRow } from '../ui/ListRow';
 import { Section } from './Section';

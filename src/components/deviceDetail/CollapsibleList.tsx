@@ -12,7 +12,7 @@ const MAX_INITIALLY_EXPANDED_ROW_COUNT = 3;
 interface CollapsibleListProps {
   label: string;
   rows: ReactElement[];
-  /** Shown in place of the count when there is no row. */
+  /** Shown instead of the count when there is no row. */
   emptyText?: string;
   /** Shown while collapsed. */
   summary?: string;

@@ -4,7 +4,7 @@ import { formatRole } from '../../format/formatRole';
 import { joinDetails } from '../../format/joinText';
 import { useOpenDevice } from '../../hooks/useOpenDevice';
 import { getDisplayName, isRouter } from '../../mesh/devices';
-import { findOutageImpact } from '../../mesh/diagnosis/outageImpact';
+import { findOutageImpact } from '../../mesh/diagnosis/findOutageImpact';
 import { sortByName } from '../../mesh/lists/sortByName';
 import type { DeviceSnapshot } from '../../mesh/model';
 import { ListRow } from '../ui/ListRow';

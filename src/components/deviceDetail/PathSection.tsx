@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOpenDevice } from '../../hooks/useOpenDevice';
-import { useShowOnGraph } from '../../hooks/useShowOnGraph';
-import { findLikelyPath, hasUnmatchedBorderRouter } from '../../mesh/diagnosis/likelyPaths';
+import { findLikelyPath, hasUnmatchedBorderRouter } from '../../mesh/diagnosis/findLikelyPath';
 import type { DeviceSectionProps } from './DeviceSectionProps';
 import { PathStep } from './PathStep';
 import { Section } from './Section';
+import { useShowOnGraph } from './useShowOnGraph';
 
 function formatCaveat(reachesBorderRouter: boolean, isPathUncertain: boolean): string | null {
   if (!reachesBorderRouter)

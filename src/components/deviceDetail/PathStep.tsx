@@ -4,7 +4,7 @@ import { getDeviceIcon } from '../../constants/icons';
 import { describeLinkQuality } from '../../format/describeLinkQuality';
 import { useTheme } from '../../hooks/useTheme';
 import { getDisplayName } from '../../mesh/devices';
-import type { Hop } from '../../mesh/diagnosis/likelyPaths';
+import type { Hop } from '../../mesh/diagnosis/findLikelyPath';
 import type { DeviceSnapshot } from '../../mesh/model';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';

@@ -7,7 +7,7 @@ import type { Size } from '../../mesh/layout/geometry';
 
 const DOT_SPACING = 22;
 
-/** The dotted ground of the graph. Each row is one line whose dashes are dots. */
+/** The dotted background of the graph. Each row is one line whose dashes are dots. */
 export function DotGrid({ size: { width, height } }: { size: Size }): ReactElement {
   const { colors } = useTheme();
   const rows = range(DOT_SPACING / 2, height, DOT_SPACING).map(

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { FLOATING_BAR_HEIGHT } from '../../constants/layout';
-import { useGraphGestures } from '../../hooks/useGraphGestures';
 import type { ScanAnalysis } from '../../mesh/diagnosis/analyzeSnapshot';
 import { findTappedNode } from '../../mesh/layout/findTappedNode';
 import { createBox, expandBox, type Point, type Size } from '../../mesh/layout/geometry';
@@ -13,6 +12,7 @@ import { getMaxZoom, zoomLayout } from '../../mesh/layout/zoomLayout';
 import { GraphControls } from './GraphControls';
 import { GraphScene } from './GraphScene';
 import type { Highlight } from './Highlight';
+import { useGraphGestures } from './useGraphGestures';
 
 /** How far beyond the view the graph is drawn, so that a pan does not start on blank space. */
 const OVERSCAN = 140;

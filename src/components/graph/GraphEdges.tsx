@@ -41,13 +41,19 @@ interface GraphEdgesProps {
 export function GraphEdges({ edges, nodeScale, highlight }: GraphEdgesProps): ReactElement {
   const { colors, tones } = useTheme();
   const opacity = highlight ? DIMMED_OPACITY : 1;
-  const strongWidth = 1 + 1.6 * nodeScale;
+  const emphasizedWidth = 1 + 1.6 * nodeScale;
   const parentEdges = edges.filter(({ link }) => !isRouterLink(link));
-  const faintEdges = edges.filter(({ link, isEmphasized }) => isRouterLink(link) && !isEmphasized);
-  const faintOpacity = clamp(1.6 / Math.sqrt(faintEdges.length), 0.12, 0.55);
+  const unemphasizedEdges = edges.filter(
+    ({ link, isEmphasized }) => isRouterLink(link) && !isEmphasized,
+  );
+  const unemphasizedOpacity = clamp(1.6 / Math.sqrt(unemphasizedEdges.length), 0.12, 0.55);
   return (
     <G>
-      <EdgeSet edges={faintEdges} strokeWidth={1.1} opacity={opacity * faintOpacity} />
+      <EdgeSet
+        edges={unemphasizedEdges}
+        strokeWidth={1.1}
+        opacity={opacity * unemphasizedOpacity}
+      />
       {edges
         .filter(({ isRedundantWeakPoint }) => isRedundantWeakPoint)
         .map(({ from, to, link }) => (
@@ -59,7 +65,7 @@ export function GraphEdges({ edges, nodeScale, highlight }: GraphEdgesProps): Re
             fill={colors.background}
             stroke={tones.error.stroke}
             strokeWidth={1.2}
-            strokeOpacity={opacity * Math.min(1, 3 * faintOpacity)}
+            strokeOpacity={opacity * Math.min(1, 3 * unemphasizedOpacity)}
           />
         ))}
       <EdgeSet
@@ -75,13 +81,13 @@ export function GraphEdges({ edges, nodeScale, highlight }: GraphEdgesProps): Re
       />
       <EdgeSet
         edges={edges.filter(({ isEmphasized }) => isEmphasized)}
-        strokeWidth={strongWidth}
+        strokeWidth={emphasizedWidth}
         opacity={opacity}
       />
       {highlight && (
         <EdgeSet
           edges={edges.filter(({ link }) => highlight.links.has(link))}
-          strokeWidth={strongWidth}
+          strokeWidth={emphasizedWidth}
           opacity={1}
         />
       )}

@@ -1,4 +1,4 @@
-import type { Hop } from '../../mesh/diagnosis/likelyPaths';
+import type { Hop } from '../../mesh/diagnosis/findLikelyPath';
 import type { LayoutNode } from '../../mesh/layout/GraphLayout';
 import type { Link } from '../../mesh/model';
 

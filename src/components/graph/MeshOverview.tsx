@@ -1,16 +1,16 @@
 import { type ReactElement, useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { isPossibleThreadAccessory } from '../../mesh/devices';
 import type { ScanAnalysis } from '../../mesh/diagnosis/analyzeSnapshot';
-import { findLikelyPath } from '../../mesh/diagnosis/likelyPaths';
+import { findLikelyPath } from '../../mesh/diagnosis/findLikelyPath';
 import { SummaryCard } from '../summary/SummaryCard';
 import { DotGrid } from './DotGrid';
 import { GraphCanvas } from './GraphCanvas';
 import { createHighlight } from './Highlight';
 import { NoMeshState } from './NoMeshState';
 import { PathBar } from './PathBar';
+import { useMeasuredSize } from './useMeasuredSize';
 
 interface MeshOverviewProps {
   analysis: ScanAnalysis;

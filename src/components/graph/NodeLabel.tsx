@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
 import type { LayoutLabel } from '../../mesh/layout/GraphLayout';
-import { isMajorDevice } from '../../mesh/layout/nodeMetrics';
+import { isRouterOrBorderRouter } from '../../mesh/layout/nodeMetrics';
 import { AppText } from '../ui/AppText';
 
-/** The layout estimates text widths; this much extra room on each side prevents truncation. */
+/** The layout estimates text widths; this much extra space on each side prevents truncation. */
 const WIDTH_TOLERANCE = 12;
 const TEXT_PADDING = 2;
 
@@ -40,7 +40,7 @@ export function NodeLabel({
           key={index}
           allowFontScaling={false}
           numberOfLines={1}
-          variant={isMajorDevice(node.device) ? 'label' : 'secondary'}
+          variant={isRouterOrBorderRouter(node.device) ? 'label' : 'secondary'}
           style={[styles.line, textStyle]}
         >
           {line}

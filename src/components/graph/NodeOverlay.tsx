@@ -6,7 +6,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { getDisplayName } from '../../mesh/devices';
 import type { Point } from '../../mesh/layout/geometry';
 import type { LayoutNode } from '../../mesh/layout/GraphLayout';
-import { getCrownBadge, isMajorDevice } from '../../mesh/layout/nodeMetrics';
+import { getCrownBadge, isRouterOrBorderRouter } from '../../mesh/layout/nodeMetrics';
 import { Icon } from '../ui/Icon';
 import { IconBadge } from '../ui/IconBadge';
 import { getNodeColor } from './NodeShape';
@@ -53,7 +53,7 @@ export function NodeOverlay({ node, opacity = 1, onActivate }: NodeOverlayProps)
   return (
     <>
       <View {...targetProps} style={[styles.frame, getFrame(node), { opacity }]}>
-        {isMajorDevice(device) && radius >= MIN_ICON_NODE_RADIUS && (
+        {isRouterOrBorderRouter(device) && radius >= MIN_ICON_NODE_RADIUS && (
           <Icon name={getDeviceIcon(device)} color={iconColor} size={Math.round(radius * 1.15)} />
         )}
       </View>

@@ -6,7 +6,7 @@ import { formatCount } from '../../format/formatCount';
 import { useTheme } from '../../hooks/useTheme';
 import { MAX_LINK_QUALITY } from '../../matter/threadTables';
 import { getDisplayName } from '../../mesh/devices';
-import { findWeakestHop, type LikelyPath } from '../../mesh/diagnosis/likelyPaths';
+import { findWeakestHop, type LikelyPath } from '../../mesh/diagnosis/findLikelyPath';
 import { AppText } from '../ui/AppText';
 import { IconBadge } from '../ui/IconBadge';
 import { IconButton } from '../ui/IconButton';
@@ -28,7 +28,7 @@ function describePath({ hops, reachesBorderRouter }: LikelyPath): {
   };
 }
 
-/** Takes the place of the floating controls while a path is highlighted. */
+/** Replaces the floating controls while a path is highlighted. */
 export function PathBar({
   path,
   onClose,

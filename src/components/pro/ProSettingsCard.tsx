@@ -15,7 +15,7 @@ import { useBillingActions } from './useBillingActions';
 export function ProSettingsCard(): ReactElement {
   const { colors } = useTheme();
   const navigation = useRootNavigation();
-  const isSold = useServices().isScanSupported();
+  const isProSold = useServices().isScanSupported();
   const pro = useAppStore('pro', (state) => state);
   const { startRestore, problemNotice } = useBillingActions();
   const isRestoring = pro.runningOperation === 'restore';
@@ -32,7 +32,7 @@ export function ProSettingsCard(): ReactElement {
       </Card>
     );
   }
-  if (!isSold) return <Callout {...BILLING_NOTICES.notSold} />;
+  if (!isProSold) return <Callout {...BILLING_NOTICES.notSold} />;
   return (
     <View style={styles.section}>
       <Card>

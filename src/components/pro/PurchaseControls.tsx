@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppStore } from '../../hooks/useAppStore';
-import { type ProPrice, useProPrice } from '../../hooks/useProPrice';
 import { Button } from '../ui/Button';
 import { ResultCallout } from '../ui/ResultCallout';
 import { BILLING_NOTICES } from './billingNotices';
 import { useBillingActions } from './useBillingActions';
+import { type ProPrice, useProPrice } from './useProPrice';
 
 function formatBuyLabel(price: ProPrice): string {
   if (price.status === 'ready') return `Buy for ${price.displayPrice}`;

@@ -11,7 +11,7 @@ import { LeaderSummaryRow } from './LeaderSummaryRow';
 import { SummaryRow } from './SummaryRow';
 import { SummaryStats } from './SummaryStats';
 
-/** In a shorter window, the counts collapse to leave room for the graph. */
+/** In a shorter window, the counts collapse to leave space for the graph. */
 const MIN_EXPANDED_WINDOW_HEIGHT = 700;
 
 export function SummaryCard({

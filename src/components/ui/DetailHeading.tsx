@@ -17,7 +17,7 @@ interface DetailHeadingProps {
   footer?: ReactNode;
 }
 
-/** The white band with a round outlined icon that heads a detail screen. */
+/** The header of a detail screen: a round outlined icon beside the title. */
 export function DetailHeading(props: DetailHeadingProps): ReactElement {
   const { icon, tone = 'primary', title, children, footer } = props;
   const { colors, tones } = useTheme();

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from './AppText';
 
-/** Small print under a card. */
+/** Secondary text under a card. */
 export function Footnote({ children }: { children: string }): ReactElement {
   return (
     <AppText variant="secondary" style={styles.footnote}>

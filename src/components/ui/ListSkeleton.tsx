@@ -13,7 +13,7 @@ import { Card } from './Card';
 const TITLE_WIDTHS: DimensionValue[] = ['62%', '48%', '70%', '54%', '66%', '44%'];
 const PULSE_DURATION_MS = 800;
 
-/** Stands in for a list of rows while it loads. Reanimated skips the pulse under reduced motion. */
+/** The placeholder of a loading list. Reanimated skips the pulse under reduced motion. */
 export function ListSkeleton({
   rowCount = TITLE_WIDTHS.length,
 }: {

@@ -1,6 +1,6 @@
 import type { ClusterAttributes } from '../attributes';
+import type { TemperatureScale } from './findTemperatureScale';
 import type { Setting, SettingControl } from './Setting';
-import type { TemperatureScale } from './temperatureScale';
 
 /** The cluster instance from which a control takes its limits and options. */
 export interface ControlContext {

@@ -3,11 +3,11 @@ import { type ClusterIndex, formatAttributePath, listClusterInstances } from '..
 import { Cluster } from '../clusters';
 import { decodeDescriptor } from '../decodeDescriptor';
 import { decodeInteger } from '../decodeValue';
+import { findTemperatureScale } from './findTemperatureScale';
 import { labelEndpoints } from './labelEndpoints';
 import type { Setting } from './Setting';
 import type { ControlContext, SettingDefinition } from './SettingDefinition';
 import { SETTING_DEFINITIONS } from './settingDefinitions';
-import { findTemperatureScale } from './temperatureScale';
 
 /** The clusters that `decodeSettings` uses. */
 export const SETTING_CLUSTER_IDS = [

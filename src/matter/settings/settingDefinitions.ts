@@ -1,5 +1,6 @@
 import { Cluster } from '../clusters';
 import { createChoiceControl } from './basicControls';
+import { DISPLAY_MODE_ATTRIBUTE_ID } from './findTemperatureScale';
 import {
   createColorTemperatureControl,
   createLevelControl,
@@ -16,7 +17,6 @@ import {
   HOLD_TIME_ATTRIBUTE_ID,
 } from './sensorControls';
 import type { SettingDefinition } from './SettingDefinition';
-import { DISPLAY_MODE_ATTRIBUTE_ID } from './temperatureScale';
 import {
   createCalibrationControl,
   createKeypadLockControl,

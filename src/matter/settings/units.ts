@@ -9,7 +9,7 @@ interface Unit {
   /** The increment of the stepper. */
   step: number;
   /** Where the stepper starts when the setting has no quantity yet. */
-  initial: number;
+  initialQuantity: number;
   toQuantity: (value: number) => number;
   toValue: (quantity: number) => number;
 }
@@ -26,49 +26,61 @@ function createLinearConversion(factor: number, offset = 0): Pick<Unit, 'toQuant
 }
 
 export const UNITS = {
-  seconds: { symbol: 's', resolution: 1, step: 1, initial: 30, ...createLinearConversion(1) },
+  seconds: {
+    symbol: 's',
+    resolution: 1,
+    step: 1,
+    initialQuantity: 30,
+    ...createLinearConversion(1),
+  },
   deciseconds: {
     symbol: 's',
     resolution: 0.1,
     step: 0.1,
-    initial: 1,
+    initialQuantity: 1,
     ...createLinearConversion(0.1),
   },
-  integer: { symbol: '', resolution: 1, step: 1, initial: 1, ...createLinearConversion(1) },
-  ordinal: { symbol: '', resolution: 1, step: 1, initial: 1, ...createLinearConversion(1, 1) },
+  integer: { symbol: '', resolution: 1, step: 1, initialQuantity: 1, ...createLinearConversion(1) },
+  ordinal: {
+    symbol: '',
+    resolution: 1,
+    step: 1,
+    initialQuantity: 1,
+    ...createLinearConversion(1, 1),
+  },
   celsius: {
     symbol: '°C',
     resolution: 0.01,
     step: 0.5,
-    initial: 21,
+    initialQuantity: 21,
     ...createLinearConversion(0.01),
   },
   fahrenheit: {
     symbol: '°F',
     resolution: 0.1,
     step: 1,
-    initial: 70,
+    initialQuantity: 70,
     ...createLinearConversion(0.018, 32),
   },
   celsiusOffset: {
     symbol: '°C',
     resolution: 0.1,
     step: 0.1,
-    initial: 0,
+    initialQuantity: 0,
     ...createLinearConversion(0.1),
   },
   fahrenheitOffset: {
     symbol: '°F',
     resolution: 0.1,
     step: 0.5,
-    initial: 0,
+    initialQuantity: 0,
     ...createLinearConversion(0.18),
   },
   level: {
     symbol: '%',
     resolution: 1,
     step: 5,
-    initial: 100,
+    initialQuantity: 100,
     // Level 1 is still lit, so it must not round to 0%.
     toQuantity: (level) => (level === 0 ? 0 : Math.max(1, (level * 100) / MAX_LEVEL)),
     toValue: (percent) => (percent * MAX_LEVEL) / 100,
@@ -78,7 +90,7 @@ export const UNITS = {
     symbol: 'K',
     resolution: 50,
     step: 100,
-    initial: 2700,
+    initialQuantity: 2700,
     toQuantity: (mireds) => MIREDS_TIMES_KELVIN / mireds,
     toValue: (kelvin) => MIREDS_TIMES_KELVIN / kelvin,
   },
@@ -107,7 +119,7 @@ export function getQuantityLimits({ unit, limits }: NumberControl): Limits {
 
 export function getInitialQuantity(control: NumberControl): number {
   const { minimum, maximum } = getQuantityLimits(control);
-  return clamp(UNITS[control.unit].initial, minimum, maximum);
+  return clamp(UNITS[control.unit].initialQuantity, minimum, maximum);
 }
 
 /** Moves to the next multiple of the unit's step, within the limits. */

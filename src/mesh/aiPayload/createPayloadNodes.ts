@@ -20,7 +20,7 @@ const ERROR_RATE_DECIMAL_COUNT = 4;
 const FAULT_CODE_PATTERN = /^(hardware|radio|network):\w+$/;
 
 /** Omits a name that contains the device's address, as the default "Child 0x1049" does. */
-function describeNames(device: DeviceSnapshot): Partial<PayloadNode> {
+function getNameFields(device: DeviceSnapshot): Partial<PayloadNode> {
   const { rloc16, extAddress, room } = device;
   const name = getDisplayName(device);
   const hasAddress = [extAddress, rloc16 === null ? null : formatRloc16(rloc16)].some(
@@ -30,7 +30,7 @@ function describeNames(device: DeviceSnapshot): Partial<PayloadNode> {
 }
 
 /** The schema types `activeFaults` and `readError` as any string, so both are checked here. */
-function describeHealth(device: DeviceSnapshot): Partial<PayloadNode> {
+function getHealthFields(device: DeviceSnapshot): Partial<PayloadNode> {
   const { txErrorRate, activeFaults, reportsFaults, reachable, readError } = device;
   return {
     ...(txErrorRate !== null && { txErrorRate: round(txErrorRate, ERROR_RATE_DECIMAL_COUNT) }),
@@ -51,7 +51,7 @@ export function createPayloadNodes(
   const { graph, diagnoses } = analyzeSnapshot(snapshot);
   const convertTables = createTableConverter(snapshot, aliases);
 
-  function describeLastKnownState(state: LastKnownState): PayloadLastKnown {
+  function convertLastKnownState(state: LastKnownState): PayloadLastKnown {
     return {
       ageSec: differenceInSeconds(scan.startedAt, state.readAt),
       parent: aliases.findNodeAlias(state.parentKey),
@@ -64,15 +64,15 @@ export function createPayloadNodes(
     const partition = graph.findPartition(device);
     return {
       id: aliases.getNodeAlias(deviceKey),
-      ...(includeNames && describeNames(device)),
+      ...(includeNames && getNameFields(device)),
       ...pickKnownFields(device, DEVICE_FIELDS),
       ...(isBorderRouter && { isBorderRouter }),
       ...(partition && { partition: partitions.indexOf(partition) + 1 }),
       parent: aliases.findNodeAlias(parentKey),
       ...(isRouter(device) && { childCount: graph.listChildren(deviceKey).length }),
-      ...describeHealth(device),
+      ...getHealthFields(device),
       likelyCause: diagnoses.get(deviceKey)?.cause,
-      ...(lastKnownState && { lastKnown: describeLastKnownState(lastKnownState) }),
+      ...(lastKnownState && { lastKnown: convertLastKnownState(lastKnownState) }),
       ...convertTables(device),
     };
   });

@@ -2,9 +2,9 @@ import { MeshGraph } from '../MeshGraph';
 import type { Snapshot } from '../model';
 import { diagnoseDevices, type Diagnosis } from './diagnoseDevices';
 import type { Findings } from './Findings';
+import { findBorderRouterUplinks } from './findLikelyPath';
 import { findNetworkNotices, type NetworkNotice } from './findNetworkNotices';
 import type { Uplinks } from './findUplinks';
-import { findBorderRouterUplinks } from './likelyPaths';
 import { listFindings } from './listFindings';
 
 /** A snapshot with everything that screens derive from it. None of it is stored. */

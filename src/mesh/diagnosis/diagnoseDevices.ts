@@ -8,8 +8,13 @@ import { isRouterLink, isWeakQuality } from '../links';
 import type { MeshGraph } from '../MeshGraph';
 import type { DeviceSnapshot, WeakPoint } from '../model';
 import { isRecentEntry } from '../topology/indexObservations';
+import {
+  findLikelyPath,
+  findWeakestHop,
+  hasUnmatchedBorderRouter,
+  type Hop,
+} from './findLikelyPath';
 import type { Uplinks } from './findUplinks';
-import { findLikelyPath, findWeakestHop, hasUnmatchedBorderRouter, type Hop } from './likelyPaths';
 
 /** The likely reason that a device fails, in order of precedence. */
 export type Diagnosis =

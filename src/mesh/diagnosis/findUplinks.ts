@@ -10,7 +10,7 @@ export type Uplinks = Map<string, Link>;
 const COSTS_BY_QUALITY = [Infinity, 4, 2, 1];
 const UNKNOWN_QUALITY_COST = 2;
 
-/** A parent link is a child's only way out, so it stays usable at any quality. */
+/** A parent link is a child's only route, so it stays usable at any quality. */
 function getLinkCost(link: Link): number {
   const quality = getLinkQuality(link);
   if (quality === null) return UNKNOWN_QUALITY_COST;

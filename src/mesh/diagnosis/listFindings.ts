@@ -5,7 +5,7 @@ import type { Link, WeakPoint } from '../model';
 import type { ScanAnalysis } from './analyzeSnapshot';
 import { type Diagnosis, isNetworkDown } from './diagnoseDevices';
 import type { DiagnosisFinding, Findings, WeakPointFinding } from './Findings';
-import { findDisconnectedDevices } from './outageImpact';
+import { findDisconnectedDevices } from './findOutageImpact';
 
 type DiagnosedScan = Omit<ScanAnalysis, 'findings'>;
 

@@ -19,7 +19,7 @@ export interface LayoutNode extends Point {
   device: DeviceSnapshot;
   radius: number;
   isWeakPoint: boolean;
-  /** A placement for which the layout kept room. */
+  /** A placement for which the layout kept space. */
   reservedLabel?: LabelPlacement;
 }
 

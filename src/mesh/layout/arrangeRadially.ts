@@ -64,8 +64,8 @@ function createHierarchy(
   return hierarchy(createTreeNode(root)).sum(() => 1);
 }
 
-/** Rotates the routers so that their longest axis follows that of `region`, with `top` first. */
-function alignWithRegion(routers: LayoutNode[], top: LayoutNode, region: Box): void {
+/** Rotates the routers so that their longest axis follows that of `region`, with `topRouter` first. */
+function alignRoutersWithRegion(routers: LayoutNode[], topRouter: LayoutNode, region: Box): void {
   const center = { x: meanBy(routers, ({ x }) => x), y: meanBy(routers, ({ y }) => y) };
   const covariance = sumBy(routers, ({ x, y }) => (x - center.x) * (y - center.y));
   const varianceDifference = sumBy(
@@ -73,7 +73,7 @@ function alignWithRegion(routers: LayoutNode[], top: LayoutNode, region: Box): v
     ({ x, y }) => (x - center.x) ** 2 - (y - center.y) ** 2,
   );
   const axisAngle = Math.atan2(2 * covariance, varianceDifference) / 2;
-  const isTopAhead = Math.cos(getAngle(center, top) - axisAngle) > 0;
+  const isTopAhead = Math.cos(getAngle(center, topRouter) - axisAngle) > 0;
   const { width, height } = getBoxSize(region);
   const rotation = (height >= width ? Math.PI / 2 : 0) - axisAngle + (isTopAhead ? Math.PI : 0);
   for (const router of routers) {
@@ -82,7 +82,7 @@ function alignWithRegion(routers: LayoutNode[], top: LayoutNode, region: Box): v
   }
 }
 
-function stretchToRegion(routers: LayoutNode[], region: Box): void {
+function scaleRoutersToRegion(routers: LayoutNode[], region: Box): void {
   const extent = getBoundingBox(routers);
   const getFraction = (value: number, min: number, max: number): number =>
     max - min > 1e-6 ? (value - min) / (max - min) : 0.5;
@@ -100,15 +100,15 @@ export function arrangeRadially(
   routerEdges: LayoutEdge[],
   region: Box,
 ): void {
-  const top = maxBy(
+  const topRouter = maxBy(
     routers,
     ({ device }) => 2 * Number(device.isBorderRouter) + Number(device.role === 'leader'),
   );
-  if (!top) return;
-  const majoritySubtrees = createHierarchy(top, tree, [])
+  if (!topRouter) return;
+  const majoritySubtrees = createHierarchy(topRouter, tree, [])
     .descendants()
     .filter(({ value = 0 }) => value > routers.length / 2);
-  const centroid = maxBy(majoritySubtrees, ({ depth }) => depth)?.data.router ?? top;
+  const centroid = maxBy(majoritySubtrees, ({ depth }) => depth)?.data.router ?? topRouter;
 
   const root = createHierarchy(centroid, tree, routerEdges).count();
   const arc = root.value === 2 ? CHAIN_ARC : FULL_TURN;
@@ -117,6 +117,6 @@ export function arrangeRadially(
     const angle = (x0 + x1) / 2;
     Object.assign(data.router, offsetPoint({ x: 0, y: 0 }, angle, depth));
   }
-  alignWithRegion(routers, top, region);
-  stretchToRegion(routers, region);
+  alignRoutersWithRegion(routers, topRouter, region);
+  scaleRoutersToRegion(routers, region);
 }

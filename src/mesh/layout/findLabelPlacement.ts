@@ -2,7 +2,12 @@ import { minBy, sortBy } from 'es-toolkit/array';
 import { getDisplayName, isAccessory, isRouter } from '../devices';
 import { type Box, createBox, type Point } from './geometry';
 import type { LabelPlacement, LabelText, LayoutNode } from './GraphLayout';
-import { getCrownBadge, getFullRadius, getOuterRadius, isMajorDevice } from './nodeMetrics';
+import {
+  getCrownBadge,
+  getFullRadius,
+  getOuterRadius,
+  isRouterOrBorderRouter,
+} from './nodeMetrics';
 import type { ObstacleIndex } from './ObstacleIndex';
 import { wrapLabelText } from './wrapLabelText';
 
@@ -112,7 +117,7 @@ export function findLabelPlacement(
 ): LabelPlacement | undefined {
   const { device, radius, isWeakPoint } = node;
   const isEnlarged = radius > getFullRadius(device);
-  const mayCoverLinks = isRequired || isMajorDevice(device) || isWeakPoint || isEnlarged;
+  const mayCoverLinks = isRequired || isRouterOrBorderRouter(device) || isWeakPoint || isEnlarged;
   const directions = avoidedAngle === undefined ? DIRECTIONS : orderDirections(avoidedAngle);
 
   for (const format of isRequired ? REQUIRED_FORMATS : OPTIONAL_FORMATS) {

@@ -117,6 +117,6 @@ export function isLineThroughBox(segment: Segment, box: Box): boolean {
   const { from, to } = segment;
   const { width, height } = getBoxSize(box);
   const center = { x: box.minX + width / 2, y: box.minY + height / 2 };
-  const reach = (Math.abs(to.x - from.x) * height + Math.abs(to.y - from.y) * width) / 2;
-  return Math.abs(getCrossProduct(segment, center)) < reach;
+  const maxCrossProduct = (Math.abs(to.x - from.x) * height + Math.abs(to.y - from.y) * width) / 2;
+  return Math.abs(getCrossProduct(segment, center)) < maxCrossProduct;
 }

@@ -72,7 +72,7 @@ function groupByPartition(
   const routers = nodes.filter(({ device }) => isRouter(device));
   const areAllLabelled = routers.length <= MAX_FULLY_LABELLED_ROUTER_COUNT;
   const childrenByParent = groupBy(nodes, ({ device }) => `parent:${device.parentKey ?? ''}`);
-  const families = routers.map((router) => {
+  const subtrees = routers.map((router) => {
     const { deviceKey, role, isBorderRouter } = router.device;
     return {
       router,
@@ -86,11 +86,11 @@ function groupByPartition(
         device.partitionKey === partition.partitionKey;
       return {
         partition,
-        families: families.filter(({ router }) => isMember(router)),
+        subtrees: subtrees.filter(({ router }) => isMember(router)),
         routerEdges: edges.filter(({ link, from }) => isRouterLink(link) && isMember(from)),
       };
     })
-    .filter((group) => group.families.length > 0);
+    .filter((group) => group.subtrees.length > 0);
 }
 
 /** Fits the Thread mesh into a view of `size`. The same scan and size give the same layout. */
@@ -100,7 +100,7 @@ export function layoutGraph(analysis: ScanAnalysis, size: Size): GraphLayout {
   const partitionGroups = groupByPartition(analysis, nodes, edges);
   const positionedNodes = new Set(
     partitionGroups
-      .flatMap(({ families }) => families)
+      .flatMap(({ subtrees }) => subtrees)
       .flatMap(({ router, children }) => [router, ...children]),
   );
   const unpositionedNodes = nodes.filter((node) => !positionedNodes.has(node));

@@ -13,25 +13,25 @@ import { relaxClusters } from './relaxClusters';
 const LABELLED_CLUSTER_RADIUS = 40;
 const INITIAL_INSET_FRACTION = 0.14;
 
-export interface RouterFamily {
+export interface RouterSubtree {
   router: LayoutNode;
   children: LayoutNode[];
   isLabelRequired: boolean;
 }
 
 export interface PartitionContent {
-  families: RouterFamily[];
+  subtrees: RouterSubtree[];
   routerEdges: LayoutEdge[];
 }
 
 function placeRouters(
-  { families, routerEdges }: PartitionContent,
+  { subtrees, routerEdges }: PartitionContent,
   region: Box,
   nodeScale: number,
 ): void {
-  const routers = families.map(({ router }) => router);
+  const routers = subtrees.map(({ router }) => router);
   const tree = findSpanningTree(routers, routerEdges);
-  const clusters = families.map(({ router, children, isLabelRequired }) => ({
+  const clusters = subtrees.map(({ router, children, isLabelRequired }) => ({
     router,
     radius: Math.max(
       getClusterRadius(children.length) * nodeScale,
@@ -45,7 +45,7 @@ function placeRouters(
 }
 
 /**
- * Positions the routers inside `region`, reserves room for the required labels, and fans out the
+ * Positions the routers inside `region`, reserves space for the required labels, and arranges the
  * children around both. Returns false if a node does not fit at `nodeScale`.
  */
 export function layoutPartition(
@@ -54,24 +54,26 @@ export function layoutPartition(
   nodeScale: number,
   maxLabelWidth: number,
 ): boolean {
-  const families = sortBy(content.families, [({ router }) => getLabelRank(router)]);
-  for (const node of families.flatMap(({ router, children }) => [router, ...children])) {
+  const subtrees = sortBy(content.subtrees, [({ router }) => getLabelRank(router)]);
+  for (const node of subtrees.flatMap(({ router, children }) => [router, ...children])) {
     node.radius = getFullRadius(node.device) * nodeScale;
   }
   placeRouters(content, region, nodeScale);
 
   const emphasizedEdges = content.routerEdges.filter(({ isEmphasized }) => isEmphasized);
   const obstacles = new ObstacleIndex(region, emphasizedEdges);
-  for (const { router } of families) {
+  for (const { router } of subtrees) {
     if (!listNodeBoxes(router).every((box) => obstacles.isFree(box))) return false;
     obstacles.addNodes([router]);
   }
 
-  const fans = families.map((family) => ({
-    ...family,
-    gap: findWidestGap(family.router, emphasizedEdges),
+  const subtreesWithGaps = subtrees.map((subtree) => ({
+    ...subtree,
+    gap: findWidestGap(subtree.router, emphasizedEdges),
   }));
-  for (const { router, children, gap } of fans.filter(({ isLabelRequired }) => isLabelRequired)) {
+  for (const { router, children, gap } of subtreesWithGaps.filter(
+    ({ isLabelRequired }) => isLabelRequired,
+  )) {
     const avoidedAngle = children.length > 0 ? gap.centerAngle : undefined;
     router.reservedLabel = findLabelPlacement(router, obstacles, {
       isRequired: true,
@@ -80,7 +82,7 @@ export function layoutPartition(
     });
     if (router.reservedLabel) obstacles.addBox(getLabelBox(router, router.reservedLabel));
   }
-  return sortBy(fans, [({ children }) => children.length]).every(({ router, children, gap }) =>
-    placeChildren(router, children, gap, obstacles, nodeScale),
+  return sortBy(subtreesWithGaps, [({ children }) => children.length]).every(
+    ({ router, children, gap }) => placeChildren(router, children, gap, obstacles, nodeScale),
   );
 }

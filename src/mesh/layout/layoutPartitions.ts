@@ -3,7 +3,7 @@ import { sumBy } from 'es-toolkit/math';
 import type { Partition } from '../model';
 import { type Box, getBoxArea, getBoxSize } from './geometry';
 import type { LayoutGroup } from './GraphLayout';
-import { layoutPartition, type PartitionContent, type RouterFamily } from './layoutPartition';
+import { layoutPartition, type PartitionContent, type RouterSubtree } from './layoutPartition';
 import { getClusterRadius, getGroupContentBox, MAX_NODE_SCALE } from './nodeMetrics';
 
 export const GROUP_GAP = 6;
@@ -13,13 +13,13 @@ const MIN_TABLET_WIDTH = 600;
 const FILL_FRACTION = 0.46;
 const LABEL_AREA = 1500;
 
-/** Added to each partition's weight, so that a lone router still gets room for its title and label. */
+/** Added to each partition's weight, so that a lone router still gets space for its title and label. */
 const BASE_WEIGHT_FRACTION = 0.45;
 
 const SHRINK_FACTOR = 0.85;
 const MAX_ATTEMPT_COUNT = 24;
 
-/** From this attempt on, labels that have no room are shortened, and failing that left out. */
+/** From this attempt on, labels that have no space are shortened, and failing that left out. */
 const LABEL_ATTEMPT_COUNT = 4;
 const SHORTENED_LABEL_WIDTHS = [56, 40];
 
@@ -32,15 +32,15 @@ interface Tile {
   children?: Tile[];
 }
 
-function getClusterArea(families: RouterFamily[]): number {
-  return sumBy(families, ({ children }) => Math.PI * getClusterRadius(children.length) ** 2);
+function getClusterArea(subtrees: RouterSubtree[]): number {
+  return sumBy(subtrees, ({ children }) => Math.PI * getClusterRadius(children.length) ** 2);
 }
 
 function tileGroups(groups: PartitionGroup[], region: Box): (PartitionGroup & LayoutGroup)[] {
   const baseWeight =
-    BASE_WEIGHT_FRACTION * sumBy(groups, ({ families }) => getClusterArea(families));
+    BASE_WEIGHT_FRACTION * sumBy(groups, ({ subtrees }) => getClusterArea(subtrees));
   const root = hierarchy<Tile>({ children: groups.map((group) => ({ group })) }).sum(({ group }) =>
-    group ? baseWeight + getClusterArea(group.families) : 0,
+    group ? baseWeight + getClusterArea(group.subtrees) : 0,
   );
   const { width, height } = getBoxSize(region);
   // Tiling a region of half the width favors wide tiles, in which titles and labels fit.
@@ -58,16 +58,16 @@ function tileGroups(groups: PartitionGroup[], region: Box): (PartitionGroup & La
   });
 }
 
-function estimateNodeScale(families: RouterFamily[], view: Box): number {
+function estimateNodeScale(subtrees: RouterSubtree[], view: Box): number {
   const filledArea = FILL_FRACTION * getBoxArea(view);
-  const labelArea = LABEL_AREA * families.filter(({ isLabelRequired }) => isLabelRequired).length;
+  const labelArea = LABEL_AREA * subtrees.filter(({ isLabelRequired }) => isLabelRequired).length;
   const nodeArea = Math.max(filledArea - labelArea, filledArea / 2);
   const maxScale = getBoxSize(view).width >= MIN_TABLET_WIDTH ? MAX_NODE_SCALE : 1;
-  return Math.min(Math.sqrt(nodeArea / getClusterArea(families)), maxScale);
+  return Math.min(Math.sqrt(nodeArea / getClusterArea(subtrees)), maxScale);
 }
 
-function hasRequiredLabels(families: RouterFamily[]): boolean {
-  return families.every(
+function hasRequiredLabels(subtrees: RouterSubtree[]): boolean {
+  return subtrees.every(
     ({ router, isLabelRequired }) => !isLabelRequired || router.reservedLabel !== undefined,
   );
 }
@@ -81,7 +81,7 @@ function layoutTile(
   const region = getGroupContentBox(tile.box);
   for (const maxLabelWidth of [Infinity, ...labelWidths]) {
     if (!layoutPartition(tile, region, nodeScale, maxLabelWidth)) return false;
-    if (hasRequiredLabels(tile.families)) break;
+    if (hasRequiredLabels(tile.subtrees)) break;
   }
   return true;
 }
@@ -96,15 +96,15 @@ export function layoutPartitions(
   view: Box,
 ): { groups: LayoutGroup[]; nodeScale: number } {
   const tiles = tileGroups(groups, region);
-  const families = groups.flatMap((group) => group.families);
-  // With less than a label's area for each router, no retry can make room for the labels.
-  const isCrowded = getBoxArea(view) < LABEL_AREA * families.length;
-  let nodeScale = estimateNodeScale(families, view);
+  const subtrees = groups.flatMap((group) => group.subtrees);
+  // With less than a label's area for each router, no retry can make space for the labels.
+  const isTooDense = getBoxArea(view) < LABEL_AREA * subtrees.length;
+  let nodeScale = estimateNodeScale(subtrees, view);
   for (let attempt = 1; attempt <= MAX_ATTEMPT_COUNT; attempt++) {
-    const isLastLabelAttempt = isCrowded || attempt >= LABEL_ATTEMPT_COUNT;
-    const labelWidths = isLastLabelAttempt && !isCrowded ? SHORTENED_LABEL_WIDTHS : [];
+    const isLastLabelAttempt = isTooDense || attempt >= LABEL_ATTEMPT_COUNT;
+    const labelWidths = isLastLabelAttempt && !isTooDense ? SHORTENED_LABEL_WIDTHS : [];
     const doNodesFit = tiles.every((tile) => layoutTile(tile, nodeScale, labelWidths));
-    if (doNodesFit && (isLastLabelAttempt || hasRequiredLabels(families))) break;
+    if (doNodesFit && (isLastLabelAttempt || hasRequiredLabels(subtrees))) break;
     nodeScale *= SHRINK_FACTOR;
   }
   return { groups: tiles.map(({ partition, box }) => ({ partition, box })), nodeScale };

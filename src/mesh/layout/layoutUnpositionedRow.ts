@@ -22,14 +22,18 @@ function getAvailableWidth(row: Box): number {
 }
 
 function getFittingScale(lines: LayoutNode[][], row: Box): number {
-  const neededWidth = Math.max(...lines.map((line) => sumBy(line, getCellSize)));
-  const neededHeight = lines.length * Math.max(...lines.flat().map(getCellSize));
-  return Math.min(getAvailableWidth(row) / neededWidth, getBoxSize(row).height / neededHeight, 1);
+  const requiredWidth = Math.max(...lines.map((line) => sumBy(line, getCellSize)));
+  const requiredHeight = lines.length * Math.max(...lines.flat().map(getCellSize));
+  return Math.min(
+    getAvailableWidth(row) / requiredWidth,
+    getBoxSize(row).height / requiredHeight,
+    1,
+  );
 }
 
 /** Positions `nodes` from left to right at height `y`, labelling as many as the width allows. */
 function layoutLine(nodes: LayoutNode[], row: Box, y: number, scale: number): void {
-  let spareWidth = getAvailableWidth(row) - sumBy(nodes, getCellSize);
+  let remainingWidth = getAvailableWidth(row) - sumBy(nodes, getCellSize);
   let x = row.minX + ROW_PADDING;
   for (const node of nodes) {
     node.radius *= scale;
@@ -38,8 +42,8 @@ function layoutLine(nodes: LayoutNode[], row: Box, y: number, scale: number): vo
     x = node.x + getOuterRadius(node) + NODE_GAP * scale;
 
     const text = createLabelText(node, MAX_LABEL_WIDTH);
-    spareWidth -= LABEL_GAP + text.width;
-    if (spareWidth < 0) continue;
+    remainingWidth -= LABEL_GAP + text.width;
+    if (remainingWidth < 0) continue;
     node.reservedLabel = { text, direction: { x: 1, y: 0 } };
     x += LABEL_GAP + text.width;
   }

@@ -22,7 +22,7 @@ const WEAK_POINT_RING_GAP = 2;
 const GROUP_TITLE_HEIGHT = 22;
 const GROUP_PADDING = 3;
 
-export function isMajorDevice(device: DeviceSnapshot): boolean {
+export function isRouterOrBorderRouter(device: DeviceSnapshot): boolean {
   return isRouter(device) || device.isBorderRouter;
 }
 

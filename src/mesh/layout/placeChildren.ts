@@ -8,7 +8,7 @@ import type { ObstacleIndex } from './ObstacleIndex';
 const MAX_RING_COUNT = 24;
 const CHILD_MARGIN = 1;
 
-/** A few children sit this far apart, in radians, which leaves room for their labels. */
+/** A few children sit this far apart, in radians, which leaves space for their labels. */
 const MAX_ANGLE_STEP = 0.72;
 
 /** The widest angular gap between the emphasized links of a router, in radians. */
@@ -49,7 +49,7 @@ function listRingPositions(
   return positions;
 }
 
-/** Fans `children` around `router`, ring by ring. Returns false if some of them found no room. */
+/** Arranges `children` around `router`, ring by ring. Returns false if some of them found no space. */
 export function placeChildren(
   router: LayoutNode,
   children: LayoutNode[],
@@ -57,7 +57,7 @@ export function placeChildren(
   obstacles: ObstacleIndex,
   nodeScale: number,
 ): boolean {
-  // The first position is the center of the gap, which has the most room for a label.
+  // The first position is the center of the gap, which has the most space for a label.
   const pending = sortBy(children, [getLabelRank]);
   for (let ringIndex = 0; ringIndex < MAX_RING_COUNT && pending.length > 0; ringIndex++) {
     const ringRadius = FIRST_RING_RADIUS + ringIndex * RING_SPACING;

@@ -40,7 +40,7 @@ function placeGroupLabels(
 }
 
 /**
- * Labels as many nodes as fit without overlap: those with reserved room, then those with a
+ * Labels as many nodes as fit without overlap: those with reserved space, then those with a
  * nickname or in `requiredKeys`, then the rest by rank.
  */
 export function placeLabels(layout: GraphLayout, requiredKeys = new Set<string>()): LayoutLabel[] {

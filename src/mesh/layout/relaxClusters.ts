@@ -76,7 +76,7 @@ function clearLinks(clusters: Cluster[], links: Segment[]): void {
   }
 }
 
-function confineClusters(clusters: Cluster[], region: Box, marginFactor: number): void {
+function clampClusters(clusters: Cluster[], region: Box, marginFactor: number): void {
   const { width, height } = getBoxSize(region);
   for (const { router, radius } of clusters) {
     const marginX = Math.min(radius * marginFactor, width / 2);
@@ -98,7 +98,7 @@ export function relaxClusters(
     Math.sqrt((COVERED_FRACTION * getBoxArea(region)) / clusterArea),
     MAX_GROWTH_FACTOR,
   );
-  // Spare room widens the side margins, where the labels of outer children go.
+  // Spare space widens the side margins, where the labels of outer children go.
   const marginFactor = Math.max(Math.sqrt(growthFactor), 1);
   // In a dense mesh, no position is clear of every link.
   const clearedLinks = links.length <= MAX_CLEARED_LINK_COUNT ? links : tree;
@@ -107,6 +107,6 @@ export function relaxClusters(
     shortenBranches(tree, BRANCH_STRENGTH * (1 - tick / TICK_COUNT));
     separateClusters(clusters, growthFactor);
     if (tick % TICKS_PER_CLEARANCE_PASS === 0) clearLinks(clusters, clearedLinks);
-    confineClusters(clusters, region, marginFactor);
+    clampClusters(clusters, region, marginFactor);
   }
 }

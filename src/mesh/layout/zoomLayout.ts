@@ -2,10 +2,10 @@ import { scaleBox } from './geometry';
 import type { GraphLayout, LayoutNode } from './GraphLayout';
 import { getFullRadius, MAX_NODE_SCALE } from './nodeMetrics';
 
-/** Nodes grow more slowly than the distances between them, which makes room for labels. */
+/** Nodes grow more slowly than the distances between them, which makes space for labels. */
 const NODE_GROWTH_EXPONENT = 0.6;
 
-/** At this zoom, a layout at full node size has room for the label of every child. */
+/** At this zoom, a layout at full node size has space for the label of every child. */
 const MAX_FULL_SIZE_ZOOM = 4.5;
 
 export function getMaxZoom({ nodeScale }: GraphLayout): number {

@@ -8,8 +8,8 @@ import type { AccessoryReading } from '../readings';
 import { assignPartitions, type PartitionScope } from './assignPartitions';
 import { buildLinks } from './buildLinks';
 import { createThreadReports } from './createThreadReports';
-import { describeAccessory } from './describeAccessory';
-import { describeNode } from './describeNode';
+import { getAccessoryFields } from './getAccessoryFields';
+import { getNodeFields } from './getNodeFields';
 import { identifyLeader, listLeaderVoters } from './identifyLeader';
 import { indexObservations, listObservations } from './indexObservations';
 import { matchBorderRouters } from './matchBorderRouters';
@@ -31,7 +31,7 @@ export interface MeshInput {
   createId: () => string;
 }
 
-function describePartition(partition: PartitionScope, registry: NodeRegistry): Partition {
+function addLeaderFields(partition: PartitionScope, registry: NodeRegistry): Partition {
   const leader = registry.nodes.find((node) => node.isLeader && node.partition === partition);
   const leaderRloc16 = leader?.rloc16 ?? null;
   const leaderRouterId = leaderRloc16 === null ? null : getRouterId(leaderRloc16);
@@ -73,8 +73,8 @@ export function buildMesh(input: MeshInput): Mesh {
   const linksByKey = indexLinks(links);
   const createDevice = (node?: MeshNode, reading?: AccessoryReading): DeviceSnapshot => ({
     ...EMPTY_DEVICE,
-    ...(node && describeNode(node, linksByKey.get(getNodeKey(node)) ?? [])),
-    ...(reading && describeAccessory(reading, lastKnownStates.get(reading.accessory.id))),
+    ...(node && getNodeFields(node, linksByKey.get(getNodeKey(node)) ?? [])),
+    ...(reading && getAccessoryFields(reading, lastKnownStates.get(reading.accessory.id))),
     id: createId(),
     scanId,
   });
@@ -90,7 +90,7 @@ export function buildMesh(input: MeshInput): Mesh {
   const partitions = sortBy(assignment.partitions, [
     (partition) => -countNodes(partition),
     'partitionKey',
-  ]).map((partition) => describePartition(partition, registry));
+  ]).map((partition) => addLeaderFields(partition, registry));
 
   return { partitions, devices: [...accessories, ...otherDevices], links };
 }

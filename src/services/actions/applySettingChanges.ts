@@ -19,7 +19,7 @@ function formatStoredError({ code, matterStatus }: ActionFailure): string {
   return matterStatus === null ? code : `${code}:0x${matterStatus.toString(16)}`;
 }
 
-function settleRow(row: ConfigChange, failure: ActionFailure | null): ConfigChange {
+function applyWriteOutcome(row: ConfigChange, failure: ActionFailure | null): ConfigChange {
   if (!failure) return { ...row, status: 'applied' };
   return { ...row, status: 'failed', error: formatStoredError(failure) };
 }
@@ -51,7 +51,7 @@ export async function applySettingChanges(
       failure = await write.then(() => null, getActionFailure);
     }
     results.push({ attribute, oldValue, newValue, failure });
-    await saveRows([settleRow(row, failure)]);
+    await saveRows([applyWriteOutcome(row, failure)]);
   }
 
   const settings = isUnanswered(failure)

@@ -16,7 +16,7 @@ export const HOME_ERROR_CODES = [
 
 export type HomeErrorCode = (typeof HOME_ERROR_CODES)[number];
 
-interface MatterStatus {
+interface RefusalStatus {
   matterStatus?: number | null;
   clusterStatus?: number | null;
 }
@@ -28,7 +28,7 @@ export class HomeError extends Error {
   /** The cluster-specific status of a `refused` call. */
   readonly clusterStatus: number | null;
 
-  constructor(code: HomeErrorCode, message: string, status: MatterStatus = {}) {
+  constructor(code: HomeErrorCode, message: string, status: RefusalStatus = {}) {
     super(message);
     this.name = 'HomeError';
     this.code = code;

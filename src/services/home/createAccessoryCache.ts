@@ -1,7 +1,7 @@
 import type { Accessory } from '../../mesh/readings';
+import { applyTimeout } from './applyTimeout';
 import { HomeError } from './HomeError';
 import type { HomeTransport } from './HomeTransport';
-import { limitDuration } from './limitDuration';
 
 interface AccessoryCache {
   /** Always asks the home system. */
@@ -22,7 +22,7 @@ export function createAccessoryCache(transport: HomeTransport): AccessoryCache {
 
   async function getAccessory(accessoryId: string): Promise<Accessory> {
     if (!accessoriesById.has(accessoryId)) {
-      await limitDuration(listAccessories(), 'listAccessories', accessoryId);
+      await applyTimeout(listAccessories(), 'listAccessories', accessoryId);
     }
     const accessory = accessoriesById.get(accessoryId);
     if (accessory) return accessory;

@@ -6,8 +6,8 @@ import {
   type TypedFields,
   type TypedValue,
 } from '../../matter/attributes';
+import { applyTimeout } from './applyTimeout';
 import type { CommandPath, HomeTransport } from './HomeTransport';
-import { limitDuration } from './limitDuration';
 
 export interface NodeClient {
   /** Reads each cluster on every endpoint, in sequence. */
@@ -26,17 +26,17 @@ export function createNodeClient(transport: HomeTransport, accessoryId: string):
       const attributes: AttributeMap = {};
       for (const clusterId of clusterIds) {
         const request = transport.readAttributes(accessoryId, { clusterId });
-        Object.assign(attributes, await limitDuration(request, 'readAttributes', accessoryId));
+        Object.assign(attributes, await applyTimeout(request, 'readAttributes', accessoryId));
       }
       return indexClusters(attributes);
     },
     writeAttribute: (path, value) => {
       const request = transport.writeAttribute(accessoryId, path, value);
-      return limitDuration(request, 'writeAttribute', accessoryId);
+      return applyTimeout(request, 'writeAttribute', accessoryId);
     },
     invokeCommand: (path, fields) => {
       const request = transport.invokeCommand(accessoryId, path, fields);
-      return limitDuration(request, 'invokeCommand', accessoryId);
+      return applyTimeout(request, 'invokeCommand', accessoryId);
     },
   };
 }

@@ -2,10 +2,10 @@ import { Cluster } from '../../matter/clusters';
 import { findIdentifyTarget, type IdentifyIndicator } from '../../matter/findIdentifyTarget';
 import { MatterStatus } from '../../matter/statusCodes';
 import { type Accessory, isMatterNode } from '../../mesh/readings';
+import { applyTimeout } from './applyTimeout';
 import { createNodeClient } from './createNodeClient';
 import { HomeError } from './HomeError';
 import type { HomeTransport } from './HomeTransport';
-import { limitDuration } from './limitDuration';
 
 const IDENTIFY_COMMAND_ID = 0x00;
 const IDENTIFY_TIME_FIELD = 0;
@@ -34,6 +34,6 @@ export async function identifyAccessory(
       matterStatus: MatterStatus.unsupportedCluster,
     });
   }
-  await limitDuration(transport.identifyAccessory(accessoryId), 'identifyAccessory', accessoryId);
+  await applyTimeout(transport.identifyAccessory(accessoryId), 'identifyAccessory', accessoryId);
   return 'unknown';
 }

@@ -4,9 +4,9 @@ import {
   DIAGNOSTIC_CLUSTER_IDS,
   type Diagnostics,
 } from '../../matter/decodeDiagnostics';
+import { applyTimeout } from './applyTimeout';
 import { getHomeErrorCode, type HomeErrorCode } from './HomeError';
 import type { HomeTransport } from './HomeTransport';
-import { limitDuration } from './limitDuration';
 
 export interface DiagnosticsResult {
   /** What arrived before any error; null if nothing did. */
@@ -37,7 +37,7 @@ export async function readDiagnostics(
   }
 
   try {
-    await limitDuration(readClusters(), 'readDiagnostics', accessoryId);
+    await applyTimeout(readClusters(), 'readDiagnostics', accessoryId);
   } catch (error) {
     errorCodes.push(getHomeErrorCode(error));
   }

@@ -11,7 +11,7 @@ import type { NodeClient } from './createNodeClient';
 import { getPhoneUtcOffsetSec } from './getPhoneUtcOffsetSec';
 import { readTime } from './readTime';
 
-/** What became of the time zone after the node accepted the time. */
+/** The result of the time zone write after the node accepted the time. */
 export type TimeZoneOutcome = 'applied' | 'failed' | 'unsupported';
 
 function invokeTimeCommand(

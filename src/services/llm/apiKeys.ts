@@ -16,7 +16,7 @@ const PROVIDERS_BY_PREFIX: [string, LlmProvider][] = [
 
 export type ApiKeyProblem = 'empty' | 'invalidCharacter' | 'tooShort' | 'tooLong';
 
-/** Removes the spaces, line breaks and zero-width characters that a paste can bring along. */
+/** Removes the spaces, line breaks and zero-width characters that pasted text can contain. */
 export function normalizeApiKey(text: string): string {
   return text.replace(/^\s*Bearer\s/i, '').replace(/[\s\u200b-\u200d\u2060]/g, '');
 }

@@ -50,7 +50,7 @@ async function discoverBorderRouters(gateway: HomeGateway): Promise<Discovery> {
   }
 }
 
-async function describeFailure(error: unknown, gateway: HomeGateway): Promise<ScanFailure> {
+async function createScanFailure(error: unknown, gateway: HomeGateway): Promise<ScanFailure> {
   const code = getHomeErrorCode(error);
   if (code === 'permissionDenied') return { reason: code };
   return {
@@ -97,7 +97,7 @@ export async function runScan(options: ScanOptions): Promise<ScanOutcome> {
   try {
     allAccessories = await gateway.listAccessories();
   } catch (error) {
-    return { status: 'failed', failure: await describeFailure(error, gateway) };
+    return { status: 'failed', failure: await createScanFailure(error, gateway) };
   }
 
   // The clock starts after the listing, which can wait on the permission prompt.

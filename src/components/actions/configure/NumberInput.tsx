@@ -15,7 +15,7 @@ interface NumberInputProps {
   isDisabled: boolean;
 }
 
-/** Returns the draft that "Custom" stands for: the first candidate that is a quantity. */
+/** Returns the draft that "Custom" selects: the first candidate that is a quantity. */
 function getCustomDraft({ control, draft, currentValue }: NumberInputProps): Draft {
   if (!isSpecialValue(control, draft)) return draft;
   return isSpecialValue(control, currentValue) ? String(getInitialQuantity(control)) : currentValue;

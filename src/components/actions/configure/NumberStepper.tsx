@@ -21,7 +21,7 @@ import {
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { Touchable } from '../../ui/Touchable';
-import { formatRange } from './describeValidationError';
+import { formatRange } from './formatQuantity';
 
 /** The decimal pad has no minus key, and on iOS neither has `numeric`. */
 const SIGNED_KEYBOARD_TYPE: KeyboardTypeOptions =

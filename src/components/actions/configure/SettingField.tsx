@@ -8,7 +8,7 @@ import { AppText } from '../../ui/AppText';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { StatusPill } from '../../ui/StatusPill';
 import { describeFieldStatus, FIELD_STATUS_PILLS } from './describeFieldStatus';
-import { formatRange } from './describeValidationError';
+import { formatRange } from './formatQuantity';
 import { NumberInput } from './NumberInput';
 import { ToggleInput } from './ToggleInput';
 import type { SettingsFormState } from './useSettingsForm';

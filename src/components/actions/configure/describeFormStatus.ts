@@ -2,7 +2,7 @@ import { formatCount } from '../../../format/formatCount';
 import { describeFieldStatus, type FieldStatus } from './describeFieldStatus';
 import type { SettingsFormState } from './useSettingsForm';
 
-/** Sums up every field, including those that are scrolled out of view. */
+/** Summarizes every field, including those that are scrolled out of view. */
 export function describeFormStatus(form: SettingsFormState): { title: string; detail?: string } {
   const statuses = form.settings.flatMap((setting) => describeFieldStatus(setting, form) ?? []);
   const countFields = (...types: FieldStatus['type'][]): number =>

@@ -1,28 +1,12 @@
 import type { ValidationError } from '../../../matter/settings/resolveDraft';
-import type { Deadband, NumberControl } from '../../../matter/settings/Setting';
+import type { Deadband } from '../../../matter/settings/Setting';
 import {
   convertToQuantity,
-  getQuantityLimits,
   roundToMultiple,
   type UnitName,
   UNITS,
 } from '../../../matter/settings/units';
-
-function formatNumber(quantity: number): string {
-  return String(quantity).replace('-', '−');
-}
-
-function formatQuantity(quantity: number, unit: UnitName): string {
-  const { symbol } = UNITS[unit];
-  const separator = symbol === '%' || symbol === '' ? '' : ' ';
-  return formatNumber(quantity) + separator + symbol;
-}
-
-/** "0 to 100 s" */
-export function formatRange(control: NumberControl): string {
-  const { minimum, maximum } = getQuantityLimits(control);
-  return `${formatNumber(minimum)} to ${formatQuantity(maximum, control.unit)}`;
-}
+import { formatQuantity, formatRange } from './formatQuantity';
 
 function describeDeadband(unit: UnitName, { gap, side }: Deadband, otherValue: number): string {
   const { toQuantity, resolution } = UNITS[unit];

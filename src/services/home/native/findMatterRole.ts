@@ -6,7 +6,7 @@ function hasNodeId({ matterNodeId = '0' }: NativeAccessory): boolean {
   return matterNodeId !== '0';
 }
 
-/** Chooses, by the same rule in every scan, the one accessory that stands for a node. */
+/** Chooses, by the same rule in every scan, the one accessory that represents a node. */
 function findNodeOwner(
   { homeId, matterNodeId }: NativeAccessory,
   accessories: NativeAccessory[],

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useServices } from './useServices';
+import { useServices } from '../../hooks/useServices';
 
 export function useIsInBackground(): boolean {
   const { phone } = useServices();

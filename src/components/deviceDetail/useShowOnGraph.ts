@@ -1,5 +1,5 @@
-import type { DeviceSnapshot } from '../mesh/model';
-import { useRootNavigation } from './useRootNavigation';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import type { DeviceSnapshot } from '../../mesh/model';
 
 /** Returns a function that highlights a device's likely path on the graph of its scan. */
 export function useShowOnGraph(scanId?: string): (device: DeviceSnapshot) => void {

@@ -19,7 +19,7 @@ function getDefaultName({ borderRouter, isRouter, rloc16 }: MeshNode): string {
 }
 
 /** A child's signal is that of its parent link; a router's, that of its best router link. */
-function describeSignal(node: MeshNode, links: Link[]): Partial<DeviceSnapshot> {
+function getSignalFields(node: MeshNode, links: Link[]): Partial<DeviceSnapshot> {
   const deviceKey = getNodeKey(node);
   const signals = links
     .filter(({ kind }) => kind === (node.isRouter ? 'routerRouter' : 'parentChild'))
@@ -35,12 +35,12 @@ function describeSignal(node: MeshNode, links: Link[]): Partial<DeviceSnapshot> 
 }
 
 /** Returns the fields of a device that come from its position in the mesh. */
-export function describeNode(node: MeshNode, links: Link[]): Partial<DeviceSnapshot> {
+export function getNodeFields(node: MeshNode, links: Link[]): Partial<DeviceSnapshot> {
   const { report, partition, parent, borderRouter } = node;
   // An unread accessory that no table lists has only its last known address.
   if (!report && !partition && !borderRouter) return {};
   return {
-    ...describeSignal(node, links),
+    ...getSignalFields(node, links),
     ...(borderRouter && {
       isBorderRouter: true,
       deviceKind: 'borderRouter',

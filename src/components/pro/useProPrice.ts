@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useServices } from './useServices';
+import { useServices } from '../../hooks/useServices';
 
 export type ProPrice =
   { status: 'loading' | 'unavailable' } | { status: 'ready'; displayPrice: string };

@@ -1,6 +1,6 @@
 import { analyzeMesh } from '../../../tests/support/analyzeMesh';
 import { findDevice } from '../../../tests/support/scriptedMesh';
-import { findLikelyPath } from './likelyPaths';
+import { findLikelyPath } from './findLikelyPath';
 
 const HUB = { name: 'Hub', rloc16: 0x0400, type: 'borderRouter' };
 const PLUG = { name: 'Plug', rloc16: 0x0800 };

@@ -4,7 +4,7 @@ import { HomeError } from './HomeError';
 export const ACCESSORY_TIMEOUT_MS = 10_000;
 
 /** Rejects with a `timeout` error unless `operation` settles within `ACCESSORY_TIMEOUT_MS`. */
-export function limitDuration<Result>(
+export function applyTimeout<Result>(
   operation: Promise<Result>,
   operationName: string,
   accessoryId: string,

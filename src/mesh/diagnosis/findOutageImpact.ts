@@ -1,7 +1,7 @@
 import type { MeshGraph } from '../MeshGraph';
 import type { DeviceSnapshot, Link } from '../model';
+import { hasUnmatchedBorderRouter, listMatchedBorderRouterKeys } from './findLikelyPath';
 import { isUsableLink } from './findUplinks';
-import { hasUnmatchedBorderRouter, listMatchedBorderRouterKeys } from './likelyPaths';
 
 interface OutageImpact {
   /** The router's children, which would need a new parent. */

@@ -2,7 +2,7 @@ import { analyzeMesh, getNames } from '../../../tests/support/analyzeMesh';
 import { findDevice } from '../../../tests/support/scriptedMesh';
 import { scanSimulatedCapture } from '../../../tests/support/simulatedCaptures';
 import { analyzeSnapshot } from './analyzeSnapshot';
-import { findOutageImpact } from './outageImpact';
+import { findOutageImpact } from './findOutageImpact';
 
 function findImpactNames(analysis, routerName) {
   const { children, disconnectedDevices } = findOutageImpact(

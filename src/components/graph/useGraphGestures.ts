@@ -9,7 +9,7 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { Point, Size } from '../mesh/layout/geometry';
+import type { Point, Size } from '../../mesh/layout/geometry';
 
 /** A layout point `p` is on screen at `p * zoom + (x, y)`. */
 interface Viewport extends Point {
@@ -19,7 +19,7 @@ interface Viewport extends Point {
 interface GraphGestures {
   /** The viewport at the end of the last gesture, for which the graph is drawn. */
   viewport: Viewport;
-  /** Follows the fingers on the UI thread. */
+  /** Tracks the gesture on the UI thread. */
   liveStyle: ReturnType<typeof useAnimatedStyle<ViewStyle>>;
   gesture: ComposedGesture;
   getLiveViewport: () => Viewport;
@@ -45,7 +45,7 @@ function clampOffset(offset: number, length: number, zoom: number): number {
 }
 
 /** Changes the zoom while the layout point under `focus` stays where it is. */
-function zoomAbout(viewport: Viewport, focus: Point, zoom: number): Viewport {
+function zoomViewport(viewport: Viewport, focus: Point, zoom: number): Viewport {
   'worklet';
   const ratio = zoom / viewport.zoom;
   return {
@@ -101,7 +101,7 @@ export function useGraphGestures({ width, height }: Size, maxZoom: number): Grap
     })
     .onChange(({ scaleChange }) => {
       const nextZoom = clamp(zoom.get() * scaleChange, 1, maxZoom);
-      moveViewport(zoomAbout(getLiveViewport(), focus.get(), nextZoom));
+      moveViewport(zoomViewport(getLiveViewport(), focus.get(), nextZoom));
     })
     .onEnd(() => commitViewport(true));
 
@@ -120,7 +120,7 @@ export function useGraphGestures({ width, height }: Size, maxZoom: number): Grap
     fitView: () => animateViewport(FIT_VIEWPORT),
     zoomIn: () => {
       const center = { x: width / 2, y: height / 2 };
-      animateViewport(zoomAbout(viewport, center, Math.min(viewport.zoom * ZOOM_STEP, maxZoom)));
+      animateViewport(zoomViewport(viewport, center, Math.min(viewport.zoom * ZOOM_STEP, maxZoom)));
     },
   };
 }

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
-import type { ProFeature } from '../navigation/routes';
-import { useAppStore } from './useAppStore';
-import { useGoBack } from './useGoBack';
-import { useStartProFeature } from './useStartProFeature';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useGoBack } from '../../hooks/useGoBack';
+import { useStartProFeature } from '../../hooks/useStartProFeature';
+import type { ProFeature } from '../../navigation/routes';
 
 /** Once Pro is unlocked, closes the current sheet and starts the feature that was asked for. */
 export function useContinueAfterUnlock(feature: ProFeature | undefined): void {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
-import type { Size } from '../mesh/layout/geometry';
+import type { Size } from '../../mesh/layout/geometry';
 
 /** Returns a view's size, null until it is known, and the `onLayout` handler that measures it. */
 export function useMeasuredSize(): [Size | null, (event: LayoutChangeEvent) => void] {

@@ -29,7 +29,7 @@ function findCategory({
   return isOffThread ? 'matterWifi' : null;
 }
 
-function describeDiagnostics(diagnostics: Diagnostics): Partial<DeviceSnapshot> {
+function getDiagnosticsFields(diagnostics: Diagnostics): Partial<DeviceSnapshot> {
   const { thread, battery, faults, uptimeSec, rebootCount, idleDurationSec, wifiRssi } =
     diagnostics;
   return {
@@ -52,7 +52,7 @@ function describeDiagnostics(diagnostics: Diagnostics): Partial<DeviceSnapshot> 
 }
 
 /** Returns the fields of a device that come from the accessory itself and the home system. */
-export function describeAccessory(
+export function getAccessoryFields(
   reading: AccessoryReading,
   lastKnownState: LastKnownState | undefined,
 ): Partial<DeviceSnapshot> {
@@ -63,7 +63,7 @@ export function describeAccessory(
     (readError ? lastKnownState?.deviceKind : null) ??
     accessory.deviceKind;
   return {
-    ...(diagnostics && describeDiagnostics(diagnostics)),
+    ...(diagnostics && getDiagnosticsFields(diagnostics)),
     ...(deviceKind === 'borderRouter' && { isBorderRouter: true }),
     deviceKey: accessory.id,
     accessoryId: accessory.id,
@@ -80,7 +80,7 @@ export function describeAccessory(
       accessory.supportsIdentify ||
       (diagnostics?.descriptor.clusterIds.includes(Cluster.identify) ?? false),
     hasBattery: Boolean(diagnostics?.battery) || accessory.hasBattery,
-    // The home system's level is cached, so it stands in only where Matter cannot be read at all.
+    // The home system's level is cached, so it is used only where Matter cannot be read at all.
     batteryPercent:
       diagnostics || !reachable
         ? (diagnostics?.battery?.percent ?? null)

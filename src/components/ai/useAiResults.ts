@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import type { AiResultSummary } from '../services/llm/AiResult';
-import { useAppStore } from './useAppStore';
+import { useAppStore } from '../../hooks/useAppStore';
+import type { AiResultSummary } from '../../services/llm/AiResult';
 
 /** Returns a scan's results, newest first, or undefined until they are loaded. */
 export function useAiResults(scanId: string | undefined): AiResultSummary[] | undefined {
