@@ -3,6 +3,7 @@ import { getDisplayName } from '../mesh/devices';
 import type { DeviceSnapshot } from '../mesh/model';
 import { describeLinkQuality } from './describeLinkQuality';
 import { formatFault } from './formatFault';
+import { formatPercent } from './formatMeasurement';
 import { formatRole, ROLE_LABELS } from './formatRole';
 import { formatWeakPointReason } from './formatWeakPointReason';
 import { joinDetails, joinNames } from './joinText';
@@ -42,7 +43,10 @@ function formatDetail(change: Change, getDevice: DeviceLookup): string {
     case 'linkQualityChanged':
       return formatQualityChange(change.olderQuality, change.newerQuality);
     case 'batteryDropped':
-      return formatTransition(`${change.olderPercent}%`, `${change.newerPercent}%`);
+      return formatTransition(
+        formatPercent(change.olderPercent),
+        formatPercent(change.newerPercent),
+      );
     case 'faultAdded':
     case 'faultCleared':
       return formatFault(change.fault);

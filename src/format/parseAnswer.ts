@@ -1,7 +1,7 @@
 import { unescape } from 'es-toolkit/string';
 import { Lexer, type MarkedToken, type Token, type Tokens } from 'marked';
 
-export interface AnswerSpan {
+interface AnswerSpan {
   text: string;
   isStrong: boolean;
 }

@@ -25,7 +25,7 @@ export function useScanAnalysis(scanId?: string): ScanAnalysisResult {
   const latest = useAppStore('snapshots', (state) => state.latest);
   const openSnapshot = useAppStore('snapshots', (state) => state.openSnapshot);
   const nicknames = useAppStore('nicknames', (state) => state.nicknames);
-  const [opened, setOpened] = useState<{ scanId: string; snapshot: Snapshot | null }>();
+  const [openedScan, setOpenedScan] = useState<{ scanId: string; snapshot: Snapshot | null }>();
   const isLatest = scanId === undefined || scanId === latest?.scan.id;
 
   useEffect(() => {
@@ -34,16 +34,16 @@ export function useScanAnalysis(scanId?: string): ScanAnalysisResult {
     void openSnapshot(scanId)
       .catch(() => null)
       .then((snapshot) => {
-        if (isCurrent) setOpened({ scanId, snapshot });
+        if (isCurrent) setOpenedScan({ scanId, snapshot });
       });
     return () => {
       isCurrent = false;
     };
   }, [isLatest, openSnapshot, scanId]);
 
-  if (isLatest ? !isLoaded : opened?.scanId !== scanId)
-    return { status: 'loading', analysis: null };
-  const snapshot = isLatest ? latest : opened?.snapshot;
+  const isLoading = isLatest ? !isLoaded : openedScan?.scanId !== scanId;
+  if (isLoading) return { status: 'loading', analysis: null };
+  const snapshot = isLatest ? latest : openedScan?.snapshot;
   return snapshot
     ? { status: 'ready', analysis: getAnalysis(snapshot, nicknames) }
     : { status: 'unavailable', analysis: null };

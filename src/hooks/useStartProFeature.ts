@@ -14,10 +14,12 @@ export function useStartProFeature(): (feature: ProFeature) => Promise<void> {
       navigation.navigate('History');
       return;
     }
-    const scanId = feature.scanId ?? latestScanId;
-    if (feature.name === 'aiDiagnose')
+    if (feature.name === 'aiDiagnose') {
       navigation.navigate('AiDiagnose', { scanId: feature.scanId });
-    else if (scanId === undefined) showMessage('There is no scan to export yet. Tap Scan first.');
+      return;
+    }
+    const scanId = feature.scanId ?? latestScanId;
+    if (scanId === undefined) showMessage('There is no scan to export yet. Tap Scan first.');
     else await exportScan(scanId);
   };
 }

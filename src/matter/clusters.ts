@@ -4,7 +4,6 @@ export const Cluster = {
   onOff: 0x06,
   levelControl: 0x08,
   descriptor: 0x1d,
-  basicInformation: 0x28,
   powerSource: 0x2f,
   networkCommissioning: 0x31,
   generalDiagnostics: 0x33,

@@ -1,4 +1,4 @@
-import { indexLinks, isRouterLink } from './links';
+import { getPeerKey, indexLinks, isRouterLink } from './links';
 import type { DeviceSnapshot, Link, Mesh, Partition } from './model';
 
 /** A mesh with constant-time access to a device and its links. */
@@ -38,6 +38,10 @@ export class MeshGraph implements Mesh {
 
   listRouterLinks(deviceKey: string): Link[] {
     return this.listLinks(deviceKey).filter(isRouterLink);
+  }
+
+  findLink(deviceKey: string, peerKey: string | null): Link | undefined {
+    return this.listLinks(deviceKey).find((link) => getPeerKey(link, deviceKey) === peerKey);
   }
 
   findParentLink(deviceKey: string): Link | undefined {

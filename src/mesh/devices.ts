@@ -14,6 +14,10 @@ export function isRouter({ role }: Pick<DeviceSnapshot, 'role'>): boolean {
   return role === 'router' || role === 'leader';
 }
 
+export function isLeader({ role }: DeviceSnapshot): boolean {
+  return role === 'leader';
+}
+
 /** A child that hides its diagnostics has a parent but no known role. */
 export function isChild({ role, parentKey }: DeviceSnapshot): boolean {
   return (

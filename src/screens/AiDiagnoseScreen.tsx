@@ -3,6 +3,7 @@ import { AiDiagnosis } from '../components/ai/AiDiagnosis';
 import { MissingKeyNotice } from '../components/ai/MissingKeyNotice';
 import { useAiResults } from '../components/ai/useAiResults';
 import { UnreadableScan } from '../components/history/UnreadableScan';
+import { LockedState } from '../components/pro/LockedState';
 import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
 import { ListSkeleton } from '../components/ui/ListSkeleton';
@@ -11,10 +12,7 @@ import { useGoBack } from '../hooks/useGoBack';
 import { useScanAnalysis } from '../hooks/useScanAnalysis';
 import type { RootScreenProps } from '../navigation/routes';
 
-export function AiDiagnoseScreen({
-  navigation,
-  route,
-}: RootScreenProps<'AiDiagnose'>): ReactElement {
+export function AiDiagnoseScreen({ route }: RootScreenProps<'AiDiagnose'>): ReactElement {
   const { scanId } = route.params;
   const goBack = useGoBack();
   const proUnlocked = useAppStore('pro', (state) => state.proUnlocked);
@@ -25,13 +23,10 @@ export function AiDiagnoseScreen({
 
   if (!proUnlocked) {
     return (
-      <EmptyState
-        icon="lock-outline"
+      <LockedState
         title="AI Diagnose is part of Pro"
         message="Unlock Pro to ask an AI model about your mesh. Saved answers are kept."
-      >
-        <Button label="Unlock Pro" onPress={() => navigation.navigate('Unlock', {})} />
-      </EmptyState>
+      />
     );
   }
   if (status === 'unavailable') {

@@ -3,14 +3,13 @@ import { BatteryList } from '../components/batteries/BatteryList';
 import { HomeTab } from '../components/home/HomeTab';
 import { formatCount } from '../format/formatCount';
 import { joinDetails } from '../format/joinText';
-import { isLowBattery } from '../mesh/devices';
 import type { ScanAnalysis } from '../mesh/diagnosis/analyzeSnapshot';
 import { listBatteryDevices } from '../mesh/lists/listBatteryDevices';
 
 function formatSubtitle({ snapshot }: ScanAnalysis): string {
   const devices = listBatteryDevices(snapshot.devices, 'all');
   if (devices.length === 0) return 'None found';
-  const lowCount = devices.filter(({ batteryPercent }) => isLowBattery(batteryPercent)).length;
+  const lowCount = listBatteryDevices(devices, 'low').length;
   return joinDetails([
     formatCount(devices.length, 'battery', 'batteries'),
     lowCount > 0 && `${lowCount} low`,

@@ -12,7 +12,7 @@ const aiSettingsSchema = z.object({
 });
 
 /** All that screens know of the key, which is read from the keychain for each request. */
-export interface SavedKey {
+interface SavedKey {
   provider: LlmProvider;
   lastCharacters: string;
 }

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Scan, Snapshot } from '../mesh/model';
+import { applyScanUpdate } from '../services/storage/applyScanUpdate';
 import type { SnapshotState } from './createSnapshotStore';
 
 export const MAX_HISTORY_SCAN_COUNT = 200;
@@ -57,7 +58,7 @@ export function createHistoryStore(
     deleteFromHistory,
     saveToHistory: async (snapshot) => {
       const isFull = isHistoryFull();
-      await saveSnapshot({ ...snapshot, scan: { ...snapshot.scan, savedToHistory: !isFull } });
+      await saveSnapshot(applyScanUpdate(snapshot, { savedToHistory: !isFull }));
       set({ isLimitPromptVisible: isFull });
     },
     addLatestScan: async () => {

@@ -87,6 +87,7 @@ export function createScanStore(
         if (signal.aborted) return;
         if (problem) phone.playHaptic('error');
         set({ problem });
+        // A finished scan ends its side effects through the same abort as a stopped one.
         get().stopScan();
       },
       stopScan: () => controller?.abort(),

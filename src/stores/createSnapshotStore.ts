@@ -2,7 +2,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { formatCount } from '../format/formatCount';
 import type { Scan, Snapshot } from '../mesh/model';
 import type { Services } from '../services/Services';
-import { ScanRepository, type ScanUpdate } from '../services/storage/ScanRepository';
+import { applyScanUpdate, type ScanUpdate } from '../services/storage/applyScanUpdate';
+import { ScanRepository } from '../services/storage/ScanRepository';
 
 /** Compare needs two scans besides the latest. */
 const MAX_CACHED_SCAN_COUNT = 2;
@@ -25,10 +26,6 @@ export interface SnapshotState {
 
 function formatSkippedScans(count: number): string {
   return `${formatCount(count, 'saved scan')} could not be read. No other scan is affected.`;
-}
-
-function applyScanUpdate(snapshot: Snapshot, update: ScanUpdate): Snapshot {
-  return { ...snapshot, scan: { ...snapshot.scan, ...update } };
 }
 
 export function createSnapshotStore(

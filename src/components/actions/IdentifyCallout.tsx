@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { describeActionFailure } from '../../format/describeActionFailure';
 import type { IdentifyIndicator } from '../../matter/findIdentifyTarget';
-import { ResultCallout, type ResultCalloutProps } from '../ui/ResultCallout';
+import type { CalloutProps } from '../ui/Callout';
+import { ResultCallout } from '../ui/ResultCallout';
 import type { IdentifyState } from './useIdentify';
 
-const CALLOUTS_BY_INDICATOR: Record<IdentifyIndicator, ResultCalloutProps> = {
+const CALLOUTS_BY_INDICATOR: Record<IdentifyIndicator, CalloutProps> = {
   light: { tone: 'primary', icon: 'eye-outline', message: 'Look for a blinking light.' },
   statusLight: { tone: 'primary', icon: 'eye-outline', message: 'Look for its blinking LED.' },
   display: { tone: 'primary', icon: 'eye-outline', message: 'Look for a signal on its display.' },

@@ -34,9 +34,10 @@ export function AiDiagnosis({ snapshot, results, provider }: AiDiagnosisProps): 
   const defaultModel = useAppStore('ai', (state) => getDefaultModel(state, provider));
   const analyzeScan = useAppStore('ai', (state) => state.analyzeScan);
   const cancelAnalysis = useAppStore('ai', (state) => state.cancelAnalysis);
-  const [model = defaultModel, setModel] = useState<string>();
+  const [selectedModel, setSelectedModel] = useState<string>();
   const [includeNames, setIncludeNames] = useState(false);
   const [isPreviewVisible, setIsPreviewVisible] = useState(false);
+  const model = selectedModel ?? defaultModel;
   const payload = useMemo(
     () => preparePayload(snapshot, { includeNames }),
     [snapshot, includeNames],
@@ -69,7 +70,12 @@ export function AiDiagnosis({ snapshot, results, provider }: AiDiagnosisProps): 
                 title={results.length > 0 ? 'Next analysis' : 'Ask an AI model about this scan'}
               />
               <Card>
-                <ModelPicker title="Model" provider={provider} model={model} onChange={setModel} />
+                <ModelPicker
+                  title="Model"
+                  provider={provider}
+                  model={model}
+                  onChange={setSelectedModel}
+                />
                 <IncludeNamesRow value={includeNames} onChange={setIncludeNames} />
                 {payload && (
                   <ListRow

@@ -38,7 +38,7 @@ export function BatteryRow({ device }: { device: DeviceSnapshot }): ReactElement
           <BatteryLevel percent={device.batteryPercent} />
         )
       }
-      onPress={() => openDevice(device)}
+      onPress={() => openDevice(device.deviceKey)}
     />
   );
 }

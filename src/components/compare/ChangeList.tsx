@@ -1,6 +1,6 @@
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useOpenDevice } from '../../hooks/useOpenDevice';
 import type { Change } from '../../mesh/comparison/Change';
 import { MIN_BATTERY_DROP_POINTS } from '../../mesh/comparison/compareDevice';
 import { compareSnapshots } from '../../mesh/comparison/compareSnapshots';
@@ -29,7 +29,8 @@ function NothingChanged(): ReactElement {
 }
 
 export function ChangeList({ older, newer }: ChangeListProps): ReactElement {
-  const navigation = useRootNavigation();
+  const openOlderDevice = useOpenDevice(older.snapshot.scan.id);
+  const openNewerDevice = useOpenDevice(newer.snapshot.scan.id);
   const groups = useMemo(
     () => groupChanges(compareSnapshots(older.snapshot, newer.snapshot).changes),
     [older, newer],
@@ -40,12 +41,12 @@ export function ChangeList({ older, newer }: ChangeListProps): ReactElement {
 
   function renderChange(change: Change): ReactElement {
     const { deviceKey } = change;
-    const scanId = getAnalysis(deviceKey).snapshot.scan.id;
+    const openDevice = getAnalysis(deviceKey) === newer ? openNewerDevice : openOlderDevice;
     return (
       <ChangeRow
         change={change}
         getDevice={(key) => getAnalysis(key).graph.getDevice(key)}
-        onPress={() => navigation.navigate('Device', { deviceKey, scanId })}
+        onPress={() => openDevice(deviceKey)}
       />
     );
   }

@@ -35,7 +35,10 @@ export function DiagnosisCallout({
 
   const relatedDevice = findRelatedDevice(diagnosis, device, analysis.graph);
   const action = relatedDevice
-    ? { label: `Open ${getDisplayName(relatedDevice)}`, onPress: () => openDevice(relatedDevice) }
+    ? {
+        label: `Open ${getDisplayName(relatedDevice)}`,
+        onPress: () => openDevice(relatedDevice.deviceKey),
+      }
     : rescanAction;
   return (
     <Callout {...describeDiagnosis(diagnosis, device)} action={action} style={styles.callout} />

@@ -33,7 +33,7 @@ export function OutageSection({
             key={dependent.deviceKey}
             title={getDisplayName(dependent)}
             subtitle={joinDetails([dependent.room, formatRole(dependent)])}
-            onPress={() => openDevice(dependent)}
+            onPress={() => openDevice(dependent.deviceKey)}
           />
         ))}
       />

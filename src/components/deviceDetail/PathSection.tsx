@@ -35,7 +35,7 @@ export function PathSection({ device, analysis, scanId }: DeviceSectionProps): R
             device={hop.target}
             incomingHop={hop}
             outgoingHop={hops[index + 1]}
-            onPress={() => openDevice(hop.target)}
+            onPress={() => openDevice(hop.target.deviceKey)}
           />
         ))}
       </View>

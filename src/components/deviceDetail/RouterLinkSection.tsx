@@ -28,7 +28,7 @@ export function RouterLinkSection({
         title={getDisplayName(peer)}
         subtitle={peer.room ?? undefined}
         trailing={<SignalReading quality={getLinkQuality(link)} />}
-        onPress={() => openDevice(peer)}
+        onPress={() => openDevice(peer.deviceKey)}
       />
     );
   });

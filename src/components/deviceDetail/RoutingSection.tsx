@@ -33,7 +33,7 @@ export function RoutingSection({ device, analysis, scanId }: DeviceSectionProps)
     const { device: peer, entry } = row;
     return {
       title: formatEntryName(peer, entry.rloc16),
-      onPress: peer && (() => openDevice(peer)),
+      onPress: peer && (() => openDevice(peer.deviceKey)),
     };
   }
 

@@ -1,12 +1,9 @@
-import type { ComponentProps } from 'react';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useStartScan } from '../../hooks/useStartScan';
-import type { Callout } from '../ui/Callout';
-
-type CalloutAction = ComponentProps<typeof Callout>['action'];
+import type { CalloutProps } from '../ui/Callout';
 
 /** A saved scan has no such action, because a new scan would not change what it shows. */
-export function useRescanAction(scanId: string | undefined): CalloutAction {
+export function useRescanAction(scanId: string | undefined): CalloutProps['action'] {
   const isScanning = useAppStore('scan', (state) => state.isScanning);
   const startScan = useStartScan();
   if (scanId !== undefined) return undefined;

@@ -6,7 +6,7 @@ import { formatLastKnown } from '../../format/formatLastKnown';
 import { formatRoleOrConnection, ROLE_LABELS } from '../../format/formatRole';
 import { joinDetails } from '../../format/joinText';
 import { useOpenDevice } from '../../hooks/useOpenDevice';
-import { getDisplayName } from '../../mesh/devices';
+import { getDisplayName, isLeader } from '../../mesh/devices';
 import type { ScanAnalysis } from '../../mesh/diagnosis/analyzeSnapshot';
 import { listDeviceWeakPoints } from '../../mesh/diagnosis/Findings';
 import type { DeviceSnapshot } from '../../mesh/model';
@@ -20,10 +20,10 @@ interface DeviceRowProps {
   analysis: ScanAnalysis;
 }
 
-function getIconTone({ reachable, role }: DeviceSnapshot, isWeakPoint: boolean): Tone | 'leader' {
-  if (!reachable) return 'neutral';
+function getIconTone(device: DeviceSnapshot, isWeakPoint: boolean): Tone | 'leader' {
+  if (!device.reachable) return 'neutral';
   if (isWeakPoint) return 'error';
-  return role === 'leader' ? 'leader' : 'primary';
+  return isLeader(device) ? 'leader' : 'primary';
 }
 
 function formatLastKnownRole({ role, lastKnownState }: DeviceSnapshot): string | null {
@@ -57,12 +57,12 @@ export function DeviceRow({ device, analysis }: DeviceRowProps): ReactElement {
       };
   return (
     <ListRow
-      icon={device.role === 'leader' ? 'crown' : getDeviceIcon(device)}
+      icon={isLeader(device) ? 'crown' : getDeviceIcon(device)}
       iconTone={getIconTone(device, isWeakPoint)}
       title={getDisplayName(device)}
       {...textProps}
       {...trailingProps}
-      onPress={() => openDevice(device)}
+      onPress={() => openDevice(device.deviceKey)}
     />
   );
 }

@@ -14,7 +14,7 @@ import { WeakPointCard } from './WeakPointCard';
 export function FindingItem({ finding }: { finding: Finding }): ReactElement {
   const { device } = finding;
   const openDevice = useOpenDevice();
-  const onPress = (): void => openDevice(device);
+  const onPress = (): void => openDevice(device.deviceKey);
 
   if (finding.kind === 'diagnosis') return <DiagnosisRow finding={finding} onPress={onPress} />;
   if (finding.kind === 'fault') {

@@ -1,6 +1,6 @@
-import { type ReactElement, useCallback, useMemo } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useOpenDevice } from '../../hooks/useOpenDevice';
 import { isPossibleThreadAccessory } from '../../mesh/devices';
 import type { ScanAnalysis } from '../../mesh/diagnosis/analyzeSnapshot';
 import { findLikelyPath } from '../../mesh/diagnosis/findLikelyPath';
@@ -26,12 +26,8 @@ interface MeshOverviewProps {
 export function MeshOverview(props: MeshOverviewProps): ReactElement {
   const { analysis, scanId, highlightKey, onClearHighlight, isDimmed = false } = props;
   const { snapshot, graph, uplinks } = analysis;
-  const navigation = useRootNavigation();
   const [size, handleLayout] = useMeasuredSize();
-  const openDevice = useCallback(
-    (deviceKey: string) => navigation.navigate('Device', { deviceKey, scanId }),
-    [navigation, scanId],
-  );
+  const openDevice = useOpenDevice(scanId);
   const selection = useMemo(() => {
     const device = graph.findDevice(highlightKey);
     if (!device) return undefined;

@@ -3,7 +3,7 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { getDeviceIcon } from '../../constants/icons';
 import { formatRole } from '../../format/formatRole';
 import { useTheme } from '../../hooks/useTheme';
-import { getDisplayName } from '../../mesh/devices';
+import { getDisplayName, isLeader } from '../../mesh/devices';
 import type { Point } from '../../mesh/layout/geometry';
 import type { LayoutNode } from '../../mesh/layout/GraphLayout';
 import { getCrownBadge, isRouterOrBorderRouter } from '../../mesh/layout/nodeMetrics';
@@ -57,7 +57,7 @@ export function NodeOverlay({ node, opacity = 1, onActivate }: NodeOverlayProps)
           <Icon name={getDeviceIcon(device)} color={iconColor} size={Math.round(radius * 1.15)} />
         )}
       </View>
-      {device.role === 'leader' && (
+      {isLeader(device) && (
         <View testID="leader-badge" style={[styles.frame, getFrame(badge), { opacity }]}>
           <IconBadge icon="crown" tone="leader" size={2 * badge.radius} />
         </View>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useStartScan } from '../../hooks/useStartScan';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 
@@ -8,7 +9,7 @@ export function EmptyHistory(): ReactElement {
   const navigation = useRootNavigation();
   const hasLatestScan = useAppStore('snapshots', ({ latest }) => latest !== null);
   const addLatestScan = useAppStore('history', (state) => state.addLatestScan);
-  const startScan = useAppStore('scan', (state) => state.startScan);
+  const startScan = useStartScan();
   return (
     <EmptyState
       icon="history"
@@ -20,7 +21,7 @@ export function EmptyHistory(): ReactElement {
         icon="radar"
         onPress={() => {
           navigation.popTo('Home');
-          void startScan();
+          startScan();
         }}
       />
       {hasLatestScan && (

@@ -2,8 +2,9 @@ import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import type { ReactElement } from 'react';
 import { formatTimePhrase } from '../../format/formatDate';
 import { joinNames } from '../../format/joinText';
+import { useOpenDevice } from '../../hooks/useOpenDevice';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
-import { getDisplayName } from '../../mesh/devices';
+import { getDisplayName, isLeader } from '../../mesh/devices';
 import type { Scan, Snapshot } from '../../mesh/model';
 import { SummaryRow } from './SummaryRow';
 
@@ -23,7 +24,8 @@ export function LeaderSummaryRow({
   scanId?: string;
 }): ReactElement {
   const navigation = useRootNavigation();
-  const leaders = snapshot.devices.filter(({ role }) => role === 'leader');
+  const openDevice = useOpenDevice(scanId);
+  const leaders = snapshot.devices.filter(isLeader);
   const [leader] = leaders;
   const rowProps = {
     icon: 'crown',
@@ -54,13 +56,12 @@ export function LeaderSummaryRow({
       />
     );
   }
-  const { deviceKey } = leader;
   return (
     <SummaryRow
       {...rowProps}
       title={title}
       suffix="is the leader"
-      onPress={() => navigation.navigate('Device', { deviceKey, scanId })}
+      onPress={() => openDevice(leader.deviceKey)}
     />
   );
 }

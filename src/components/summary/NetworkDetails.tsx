@@ -5,7 +5,7 @@ import { getDeviceIcon } from '../../constants/icons';
 import { formatCount } from '../../format/formatCount';
 import { formatRole } from '../../format/formatRole';
 import { joinDetails } from '../../format/joinText';
-import { getDisplayName } from '../../mesh/devices';
+import { getDisplayName, isLeader } from '../../mesh/devices';
 import type { NetworkNotice } from '../../mesh/diagnosis/findNetworkNotices';
 import { Callout } from '../ui/Callout';
 import { Card } from '../ui/Card';
@@ -42,8 +42,8 @@ export function NetworkDetails({ notice, onOpenDevice }: NetworkDetailsProps): R
             {union(borderRouters, leaders).map((device) => (
               <ListRow
                 key={device.deviceKey}
-                icon={device.role === 'leader' ? 'crown' : getDeviceIcon(device)}
-                iconTone={device.role === 'leader' ? 'leader' : 'primary'}
+                icon={isLeader(device) ? 'crown' : getDeviceIcon(device)}
+                iconTone={isLeader(device) ? 'leader' : 'primary'}
                 title={getDisplayName(device)}
                 subtitle={formatRole(device)}
                 onPress={() => onOpenDevice(device.deviceKey)}

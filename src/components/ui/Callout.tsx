@@ -16,7 +16,7 @@ const ICONS_BY_TONE: Record<Tone, IconName> = {
   error: 'alert-circle-outline',
 };
 
-interface CalloutProps {
+export interface CalloutProps {
   tone: Tone;
   title?: string;
   message: string;

@@ -14,7 +14,7 @@ import { SectionHeading } from './SectionHeading';
 export interface ListGroup<Item> {
   key: string;
   /** Shown with the item count. */
-  title?: string;
+  title: string;
   /** Shown under the title. */
   description?: string;
   items: Item[];
@@ -49,7 +49,7 @@ function listCells<Item>(group: ListGroup<Item>, getItemKey: (item: Item) => str
     isLast: hasSeparateCards || index === items.length - 1,
     hasGap: hasSeparateCards && index > 0,
   }));
-  if (!title || items.length === 0) return cells;
+  if (items.length === 0) return [];
   return [{ type: 'heading', key, title, description, count: items.length }, ...cells];
 }
 

@@ -47,14 +47,14 @@ const TRIM_STAGES: { part: TrimmedPart; trimNodes: (nodes: PayloadNode[]) => Pay
 ];
 
 /** Applies stages until the compact JSON fits. Throws `PayloadTooLargeError` if it never does. */
-export function trimPayload(payload: AiPayload, stages = TRIM_STAGES): AiPayload {
-  const byteCount = countUtf8Bytes(JSON.stringify(payload));
-  if (byteCount <= MAX_PAYLOAD_BYTE_COUNT) return payload;
-  const [stage, ...remainingStages] = stages;
-  if (!stage) throw new PayloadTooLargeError(byteCount);
-  const trimmed = [...payload.trimmed, stage.part];
-  return trimPayload(
-    { ...payload, trimmed, nodes: stage.trimNodes(payload.nodes) },
-    remainingStages,
-  );
+export function trimPayload(fullPayload: AiPayload): AiPayload {
+  let payload = fullPayload;
+  let byteCount = countUtf8Bytes(JSON.stringify(payload));
+  for (const { part, trimNodes } of TRIM_STAGES) {
+    if (byteCount <= MAX_PAYLOAD_BYTE_COUNT) break;
+    payload = { ...payload, trimmed: [...payload.trimmed, part], nodes: trimNodes(payload.nodes) };
+    byteCount = countUtf8Bytes(JSON.stringify(payload));
+  }
+  if (byteCount > MAX_PAYLOAD_BYTE_COUNT) throw new PayloadTooLargeError(byteCount);
+  return payload;
 }

@@ -1,3 +1,4 @@
+import { secondsInDay } from 'date-fns/constants';
 import {
   isChild,
   isLowBattery,
@@ -29,7 +30,6 @@ export type Diagnosis =
   | { cause: 'frequentParentChanges'; changesPerDay: number }
   | { cause: 'highErrorRate'; txErrorRate: number };
 
-const SECONDS_PER_DAY = 86_400;
 const MAX_PARENT_CHANGES_PER_DAY = 3;
 const MIN_PARENT_CHANGE_UPTIME_DAYS = 2;
 
@@ -64,7 +64,7 @@ function diagnoseUnansweredDevice(device: DeviceSnapshot, graph: MeshGraph): Dia
 }
 
 function getParentChangesPerDay(device: DeviceSnapshot): number {
-  const uptimeDays = (device.uptimeSec ?? 0) / SECONDS_PER_DAY;
+  const uptimeDays = (device.uptimeSec ?? 0) / secondsInDay;
   if (!isChild(device) || uptimeDays < MIN_PARENT_CHANGE_UPTIME_DAYS) return 0;
   return (device.parentChangeCount ?? 0) / uptimeDays;
 }
@@ -86,10 +86,11 @@ export function diagnoseDevices(
     if (!device.reachable) return diagnoseUnansweredDevice(device, graph);
 
     const { hops } = findLikelyPath(graph, uplinks, device);
-    const isPathUncertain = hasUnmatchedBorderRouter(unmatchedBorderRouters, device);
-    const hop = findWeakestHop(
-      isPathUncertain ? hops.slice(0, 1).filter(({ link }) => !isRouterLink(link)) : hops,
-    );
+    // An unmatched border router may offer a better path, which leaves only the parent link certain.
+    const certainHops = hasUnmatchedBorderRouter(unmatchedBorderRouters, device)
+      ? hops.slice(0, 1).filter(({ link }) => !isRouterLink(link))
+      : hops;
+    const hop = findWeakestHop(certainHops);
     if (hop && isWeakQuality(hop.quality)) return { cause: 'weakHop', hop };
 
     const changesPerDay = getParentChangesPerDay(device);

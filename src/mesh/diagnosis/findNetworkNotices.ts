@@ -1,8 +1,9 @@
 import { groupBy } from 'es-toolkit/array';
+import { isLeader } from '../devices';
 import type { DeviceSnapshot, Mesh, Partition } from '../model';
 
 /** One network of several, or one partition of a split network. */
-export interface NetworkSegment {
+interface NetworkSegment {
   networkName: string | null;
   borderRouters: DeviceSnapshot[];
   leaders: DeviceSnapshot[];
@@ -18,7 +19,7 @@ function createSegment({ networkName }: Partition, devices: DeviceSnapshot[]): N
   return {
     networkName,
     borderRouters: devices.filter(({ isBorderRouter }) => isBorderRouter),
-    leaders: devices.filter(({ role }) => role === 'leader'),
+    leaders: devices.filter(isLeader),
     deviceCount: devices.length,
   };
 }

@@ -9,11 +9,6 @@ import { findDisconnectedDevices } from './findOutageImpact';
 
 type DiagnosedScan = Omit<ScanAnalysis, 'findings'>;
 
-function findWeakLink({ graph }: DiagnosedScan, weakPoint: WeakPoint): Link | undefined {
-  const { deviceKey, peerKey } = weakPoint;
-  return graph.listLinks(deviceKey).find((link) => getPeerKey(link, deviceKey) === peerKey);
-}
-
 function isWeakHopOver(diagnosis: Diagnosis | undefined, link: Link | undefined): boolean {
   return diagnosis?.cause === 'weakHop' && diagnosis.hop.link === link;
 }
@@ -28,7 +23,7 @@ function createWeakPointFinding(analysis: DiagnosedScan, weakPoint: WeakPoint): 
     affectedDevices: [],
     dependentCount: 0,
   };
-  const link = findWeakLink(analysis, weakPoint);
+  const link = graph.findLink(weakPoint.deviceKey, weakPoint.peerKey);
   if (!link || weakPoint.isRedundant) return finding;
 
   const device = graph.getDevice(uplinks.get(link.toKey) === link ? link.toKey : link.fromKey);
@@ -64,13 +59,13 @@ function createDiagnosisFindings(
 
 /** Lists what may be wrong in a home, with each weak hop and error rate mentioned once. */
 export function listFindings(analysis: DiagnosedScan): Findings {
-  const { snapshot, diagnoses, networkNotices } = analysis;
+  const { snapshot, graph, diagnoses, networkNotices } = analysis;
   const devices = sortByName(snapshot.devices);
   const [redundantWeakPoints, weakPoints] = partition(
     snapshot.weakPoints,
     ({ isRedundant }) => isRedundant,
   );
-  const weakLinks = weakPoints.map((weakPoint) => findWeakLink(analysis, weakPoint));
+  const weakLinks = weakPoints.map(({ deviceKey, peerKey }) => graph.findLink(deviceKey, peerKey));
   const isListed = (diagnosis: Diagnosis): boolean =>
     diagnosis.cause !== 'asleep' &&
     diagnosis.cause !== 'highErrorRate' &&

@@ -37,7 +37,6 @@ export interface LayoutGroup {
 }
 
 export interface GraphLayout {
-  bounds: Box;
   nodes: LayoutNode[];
   edges: LayoutEdge[];
   groups: LayoutGroup[];

@@ -1,6 +1,7 @@
 import { hierarchy, type HierarchyNode, partition } from 'd3-hierarchy';
 import { maxBy, minBy, without } from 'es-toolkit/array';
 import { meanBy, sumBy } from 'es-toolkit/math';
+import { isLeader } from '../devices';
 import { getLinkQuality } from '../links';
 import {
   type Box,
@@ -64,6 +65,13 @@ function createHierarchy(
   return hierarchy(createTreeNode(root)).sum(() => 1);
 }
 
+/** Returns the router to draw at the top, preferring border routers and then the leader. */
+function findTopRouter(routers: LayoutNode[]): LayoutNode | undefined {
+  const borderRouters = routers.filter(({ device }) => device.isBorderRouter);
+  const candidates = borderRouters.length > 0 ? borderRouters : routers;
+  return candidates.find(({ device }) => isLeader(device)) ?? candidates[0];
+}
+
 /** Rotates the routers so that their longest axis follows that of `region`, with `topRouter` first. */
 function alignRoutersWithRegion(routers: LayoutNode[], topRouter: LayoutNode, region: Box): void {
   const center = { x: meanBy(routers, ({ x }) => x), y: meanBy(routers, ({ y }) => y) };
@@ -100,10 +108,7 @@ export function arrangeRadially(
   routerEdges: LayoutEdge[],
   region: Box,
 ): void {
-  const topRouter = maxBy(
-    routers,
-    ({ device }) => 2 * Number(device.isBorderRouter) + Number(device.role === 'leader'),
-  );
+  const topRouter = findTopRouter(routers);
   if (!topRouter) return;
   const majoritySubtrees = createHierarchy(topRouter, tree, [])
     .descendants()

@@ -1,5 +1,5 @@
 import { sortBy } from 'es-toolkit/array';
-import { isRouter } from '../devices';
+import { isLeader, isRouter } from '../devices';
 import { findUplinks, type Uplinks } from '../diagnosis/findUplinks';
 import { isRouterLink } from '../links';
 import type { MeshGraph } from '../MeshGraph';
@@ -11,8 +11,8 @@ import type { DeviceSnapshot, Link } from '../model';
  */
 export function findEmphasizedLinks(graph: MeshGraph, borderRouterUplinks: Uplinks): Set<Link> {
   const uplinks = new Map(borderRouterUplinks);
-  const getRootOrder = ({ role, deviceKey }: DeviceSnapshot): number =>
-    role === 'leader' ? -Infinity : -graph.listRouterLinks(deviceKey).length;
+  const getRootOrder = (device: DeviceSnapshot): number =>
+    isLeader(device) ? -Infinity : -graph.listRouterLinks(device.deviceKey).length;
   const routers = graph.devices.filter((device) => isRouter(device) && !device.isBorderRouter);
   for (const { deviceKey } of sortBy(routers, [getRootOrder])) {
     if (uplinks.has(deviceKey)) continue;

@@ -1,5 +1,5 @@
 import { minBy, sortBy } from 'es-toolkit/array';
-import { getDisplayName, isAccessory, isRouter } from '../devices';
+import { getDisplayName, isAccessory, isLeader, isRouter } from '../devices';
 import { type Box, createBox, type Point } from './geometry';
 import type { LabelPlacement, LabelText, LayoutNode } from './GraphLayout';
 import {
@@ -61,15 +61,11 @@ interface PlacementOptions {
 
 /** Lower numbers are labelled first. */
 export function getLabelRank({ device, isWeakPoint }: LayoutNode): number {
-  const { role, isBorderRouter } = device;
-  return [
-    role === 'leader',
-    isWeakPoint,
-    isBorderRouter,
-    isRouter(device),
-    !isAccessory(device),
-    true,
-  ].indexOf(true);
+  if (isLeader(device)) return 0;
+  if (isWeakPoint) return 1;
+  if (device.isBorderRouter) return 2;
+  if (isRouter(device)) return 3;
+  return isAccessory(device) ? 5 : 4;
 }
 
 export function createLabelText(
@@ -83,7 +79,7 @@ export function createLabelText(
 
 /** How far `node` reaches in `direction`. A leader's crown protrudes above its right half. */
 function getNodeExtent(node: LayoutNode, direction: Point): number {
-  const isCrownSide = node.device.role === 'leader' && direction.x >= 0 && direction.y < 0;
+  const isCrownSide = isLeader(node.device) && direction.x >= 0 && direction.y < 0;
   if (!isCrownSide) return getOuterRadius(node);
   const crown = getCrownBadge(node);
   return Math.max(node.y - crown.y + crown.radius, getOuterRadius(node));

@@ -13,7 +13,11 @@ export function findSpanningTree(
 ): Segment<LayoutNode>[] {
   const getOrder = ({ isEmphasized, link }: LayoutEdge): number =>
     isEmphasized ? -Infinity : -(getLinkQuality(link) ?? 0);
-  const fallbackBranches = routers.map((to, index) => ({ from: routers[index >> 1] ?? to, to }));
+  // A binary tree over the list, which connects all routers and stays shallow.
+  const fallbackBranches = routers.map((to, index) => ({
+    from: routers[Math.floor(index / 2)] ?? to,
+    to,
+  }));
 
   const componentIds = new Map(routers.map((router, index) => [router, index]));
   return [...sortBy(routerEdges, [getOrder]), ...fallbackBranches].filter(({ from, to }) => {

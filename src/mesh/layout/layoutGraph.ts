@@ -1,9 +1,9 @@
 import { groupBy } from 'es-toolkit/array';
-import { isPossibleThreadAccessory, isRouter } from '../devices';
+import { isLeader, isPossibleThreadAccessory, isRouter } from '../devices';
 import type { ScanAnalysis } from '../diagnosis/analyzeSnapshot';
 import { isRouterLink } from '../links';
 import { findEmphasizedLinks } from './findEmphasizedLinks';
-import { type Box, createBox, type Size } from './geometry';
+import type { Box, Size } from './geometry';
 import type { GraphLayout, LayoutEdge, LayoutNode } from './GraphLayout';
 import { GROUP_GAP, layoutPartitions, type PartitionGroup } from './layoutPartitions';
 import { layoutUnpositionedRow, UNPOSITIONED_ROW_HEIGHT } from './layoutUnpositionedRow';
@@ -46,9 +46,7 @@ function createEdges(
   const redundantLinks = new Set(
     snapshot.weakPoints
       .filter(({ isRedundant }) => isRedundant)
-      .map(({ deviceKey, peerKey }) =>
-        graph.listLinks(deviceKey).find(({ toKey }) => toKey === peerKey),
-      ),
+      .map(({ deviceKey, peerKey }) => graph.findLink(deviceKey, peerKey)),
   );
   return graph.links.flatMap((link) => {
     const from = nodesByKey.get(link.fromKey);
@@ -73,11 +71,11 @@ function groupByPartition(
   const areAllLabelled = routers.length <= MAX_FULLY_LABELLED_ROUTER_COUNT;
   const childrenByParent = groupBy(nodes, ({ device }) => `parent:${device.parentKey ?? ''}`);
   const subtrees = routers.map((router) => {
-    const { deviceKey, role, isBorderRouter } = router.device;
+    const { device, isWeakPoint } = router;
     return {
       router,
-      children: childrenByParent[`parent:${deviceKey}`] ?? [],
-      isLabelRequired: areAllLabelled || role === 'leader' || isBorderRouter || router.isWeakPoint,
+      children: childrenByParent[`parent:${device.deviceKey}`] ?? [],
+      isLabelRequired: areAllLabelled || isLeader(device) || device.isBorderRouter || isWeakPoint,
     };
   });
   return graph.partitions
@@ -105,15 +103,15 @@ export function layoutGraph(analysis: ScanAnalysis, size: Size): GraphLayout {
   );
   const unpositionedNodes = nodes.filter((node) => !positionedNodes.has(node));
 
-  const bounds = createBox({ x: 0, y: 0 }, size);
   const insetSides = (margin: number): Box => ({
-    ...bounds,
     minX: margin,
+    minY: 0,
     maxX: size.width - margin,
+    maxY: size.height,
   });
   const view = insetSides(partitionGroups.length > 1 ? OUTLINE_SIDE_MARGIN : SIDE_MARGIN);
   if (unpositionedNodes.length === 0) {
-    return { bounds, nodes, edges, ...layoutPartitions(partitionGroups, view, view) };
+    return { nodes, edges, ...layoutPartitions(partitionGroups, view, view) };
   }
   const row = { ...insetSides(OUTLINE_SIDE_MARGIN), minY: view.maxY - UNPOSITIONED_ROW_HEIGHT };
   const { groups, nodeScale } = layoutPartitions(
@@ -122,5 +120,5 @@ export function layoutGraph(analysis: ScanAnalysis, size: Size): GraphLayout {
     view,
   );
   layoutUnpositionedRow(unpositionedNodes, getGroupContentBox(row));
-  return { bounds, nodes, edges, groups: [...groups, { partition: null, box: row }], nodeScale };
+  return { nodes, edges, groups: [...groups, { partition: null, box: row }], nodeScale };
 }

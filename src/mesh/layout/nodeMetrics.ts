@@ -1,4 +1,4 @@
-import { isRouter } from '../devices';
+import { isLeader, isRouter } from '../devices';
 import type { DeviceSnapshot } from '../model';
 import { type Box, createSquare, expandBox, FULL_TURN, type Point } from './geometry';
 import type { LayoutNode } from './GraphLayout';
@@ -35,7 +35,8 @@ export function getFullRadius(device: DeviceSnapshot): number {
 export function getClusterRadius(childCount: number): number {
   if (childCount === 0) return CHILDLESS_CLUSTER_RADIUS;
   let ringRadius = FIRST_RING_RADIUS - RING_SPACING;
-  for (let capacity = 0; capacity < childCount;) {
+  let capacity = 0;
+  while (capacity < childCount) {
     ringRadius += RING_SPACING;
     capacity += (RING_FILL_FRACTION * FULL_TURN * ringRadius) / CHILD_SPACING;
   }
@@ -54,7 +55,7 @@ export function getCrownBadge({ x, y, radius }: LayoutNode): Point & { radius: n
 
 export function listNodeBoxes(node: LayoutNode): Box[] {
   const box = createSquare(node, getOuterRadius(node));
-  if (node.device.role !== 'leader') return [box];
+  if (!isLeader(node.device)) return [box];
   const badge = getCrownBadge(node);
   return [box, createSquare(badge, badge.radius)];
 }

@@ -23,7 +23,6 @@ export function zoomLayout(layout: GraphLayout, zoom: number): GraphLayout {
     radius: Math.min(node.radius * growth, getFullRadius(node.device) * MAX_NODE_SCALE),
   });
   return {
-    bounds: scaleBox(layout.bounds, zoom),
     nodes: layout.nodes.map(zoomNode),
     edges: layout.edges.map((edge) => ({
       ...edge,

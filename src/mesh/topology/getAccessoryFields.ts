@@ -1,3 +1,4 @@
+import { secondsInHour } from 'date-fns/constants';
 import { Cluster } from '../../matter/clusters';
 import type { Diagnostics } from '../../matter/decodeDiagnostics';
 import { decodeText } from '../../matter/decodeValue';
@@ -5,7 +6,7 @@ import type { DeviceCategory, DeviceSnapshot, LastKnownState } from '../model';
 import { type AccessoryReading, hasAnswered, isMatterNode } from '../readings';
 
 /** A child polls fast just after it joins, so the average needs hours to settle. */
-const MIN_POLL_ESTIMATE_UPTIME_SEC = 2 * 3600;
+const MIN_POLL_ESTIMATE_UPTIME_SEC = 2 * secondsInHour;
 
 function estimatePollPeriodMs({ thread, uptimeSec }: Diagnostics): number | null {
   const pollCount = thread?.role === 'sleepyEndDevice' ? (thread.txDataPollCount ?? 0) : 0;

@@ -32,7 +32,11 @@ export async function applySettingChanges(
 ): Promise<ApplyResult> {
   let isRecorded = true;
   async function saveRows(rows: ConfigChange[]): Promise<void> {
-    await saveConfigChanges(storage, rows).catch(() => (isRecorded = false));
+    try {
+      await saveConfigChanges(storage, rows);
+    } catch {
+      isRecorded = false;
+    }
   }
 
   const at = new Date().toISOString();

@@ -2,6 +2,7 @@ import { orderBy, partition } from 'es-toolkit/array';
 import pLimit from 'p-limit';
 import { z } from 'zod';
 import { type Scan, scanSchema, type Snapshot } from '../../mesh/model';
+import { applyScanUpdate, type ScanUpdate } from './applyScanUpdate';
 import { CorruptEntryError, createStoredValue, type StoredValue } from './createStoredValue';
 import type { KeyValueStorage } from './KeyValueStorage';
 import { getAiResultsKey, getScanKey, SCAN_KEY_PREFIX, StorageKey } from './storageKeys';
@@ -15,8 +16,6 @@ const indexSchema = z.object({
 });
 
 type ScanIndex = z.infer<typeof indexSchema>;
-
-export type ScanUpdate = Partial<Pick<Scan, 'savedToHistory' | 'aiResultId'>>;
 
 interface LoadResult {
   latest: Snapshot | null;
@@ -83,10 +82,9 @@ export class ScanRepository {
 
   updateScan(scanId: string, update: ScanUpdate): Promise<void> {
     return this.enqueue(async () => {
-      const snapshot = await this.readSnapshot(scanId);
-      const scan = { ...snapshot.scan, ...update };
-      await this.getStoredSnapshot(scanId).write({ ...snapshot, scan });
-      this.replaceIndexEntry(scan);
+      const snapshot = applyScanUpdate(await this.readSnapshot(scanId), update);
+      await this.getStoredSnapshot(scanId).write(snapshot);
+      this.replaceIndexEntry(snapshot.scan);
       await this.writeIndex();
     });
   }

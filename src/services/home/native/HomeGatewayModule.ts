@@ -40,7 +40,7 @@ export interface NativeError {
 }
 
 /** Expo gives a rejection only a code and a message, so a framework's error arrives as a value. */
-export interface NativeResponse {
+interface NativeResponse {
   error?: NativeError;
 }
 
