@@ -1,14 +1,15 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { processColor } from 'react-native';
 import { FAKE_API_KEYS } from '../dev/fakes/fakeApiKeys';
 import { createCapture } from '../dev/homes/createCapture';
 import { createBattery } from '../dev/homes/demoAttributes';
 import { readSimulatedCapture } from '../dev/replay/readCaptureFile';
-import { compareScans } from './support/compareScans';
 import { createSmallHome, LAMP_CHILD_RLOC16, PLUG_CHILD_RLOC16 } from './support/createSmallHome';
 import { readAiResults } from './support/readAiResults';
-import { renderAccessory, typeSetting } from './support/renderAccessory';
+import { renderAccessory } from './support/renderAccessory';
 import { renderAiDiagnose } from './support/renderAiDiagnose';
+import { renderApp, renderScannedApp } from './support/renderApp';
+import { renderComparison } from './support/renderComparison';
 import {
   openMenuItem,
   openTab,
@@ -16,9 +17,9 @@ import {
   pressControl,
   pressGraphNode,
   pressScan,
-  renderApp,
-  renderScannedApp,
-} from './support/renderApp';
+  saveNickname,
+  typeText,
+} from './support/userEvents';
 
 function getPreviewText() {
   return screen
@@ -76,7 +77,7 @@ test('acceptance check 4: 150 for a transition time with a maximum of 100 is not
   const { writeAttribute } = await renderAccessory({ '1/8/16': 10 }, { id: 'bedroom-lamp' });
   await pressControl('Configure');
 
-  typeSetting('Fade time', '150');
+  typeText('Fade time', '150');
   await pressControl('Apply');
 
   expect(screen.getByText('Enter a value from 0 to 100 s.')).toBeVisible();
@@ -143,7 +144,7 @@ test('acceptance check 8: on the free tier, History opens the Unlock sheet', asy
 });
 
 test('acceptance check 9: Compare shows a parent change for a child that moved', async () => {
-  await compareScans(
+  await renderComparison(
     createSmallHome({ name: 'Sensor', rloc16: PLUG_CHILD_RLOC16 }),
     createSmallHome({ name: 'Sensor', rloc16: LAMP_CHILD_RLOC16 }),
   );
@@ -186,9 +187,7 @@ test('acceptance check 12: a nickname shows in the graph and in the exported JSO
   const shareJsonFile = jest.spyOn(services, 'shareJsonFile');
   await pressGraphNode('Child 0x1049');
 
-  await pressControl('Nickname');
-  fireEvent.changeText(screen.getByDisplayValue(''), 'Hall sensor');
-  await pressControl('Save');
+  await saveNickname('Hall sensor');
   await pressBack();
   await openMenuItem('Export');
 

@@ -41,7 +41,7 @@ test('NextHop 63 is no next hop', () => {
   expect(decodeRoute({ 3: 63 }).nextHop).toBeNull();
 });
 
-test('a malformed row costs only that row', () => {
+test('drops only a malformed row', () => {
   const rows = [{ 2: 0x0400 }, null, { 2: 'text' }, { 2: 0x0800 }];
 
   expect(decodeNeighborTable(rows).map(({ rloc16 }) => rloc16)).toEqual([0x0400, 0x0800]);

@@ -1,8 +1,4 @@
 import { once } from 'node:events';
-import { createFakeServices } from '../../dev/fakes/createFakeServices';
-import { createFakeSettingsStore } from '../../dev/fakes/createFakeSettingsStore';
-import { createFakeTransport } from '../../dev/fakes/createFakeTransport';
-import { createMemoryStorage } from '../../dev/fakes/createMemoryStorage';
 import { FAKE_API_KEYS } from '../../dev/fakes/fakeApiKeys';
 import { readAiResults } from '../../tests/support/readAiResults';
 import { scanSimulatedCapture } from '../../tests/support/simulatedCaptures';
@@ -16,35 +12,18 @@ import { createExport } from '../mesh/createExport';
 import { createLlmClient } from '../services/llm/createLlmClient';
 import { createStores } from './createStores';
 
-/** Creates the stores with one stored scan and an Anthropic key. */
-async function createFixture(fakeSettings = {}) {
-  const entries = new Map();
-  const releaseWakeLock = jest.fn();
-  const settings = createFakeSettingsStore(fakeSettings);
-  const services = createFakeServices(settings, createFakeTransport(settings), {
-    storage: createMemoryStorage(entries),
-    phone: { keepScreenAwake: () => releaseWakeLock, playHaptic: jest.fn() },
-  });
-  const { ai, snapshots, messages } = createStores(services);
-  const snapshot = await scanSimulatedCapture('five-accessories');
-  const scanId = snapshot.scan.id;
-  const payloadJson = JSON.stringify(createAiPayload(snapshot, { includeNames: false }));
-  await snapshots.getState().saveSnapshot(snapshot);
+/** Launches the stores with one stored scan and an Anthropic key, then applies `fakeSettings`. */
+async function launchAiStores(fakeSettings = {}) {
+  const app = await launchStores();
+  const { ai, snapshots } = app.stores;
+  const scanId = await app.runScan();
+  const payload = createAiPayload(snapshots.getState().latest, { includeNames: false });
+  const request = { scanId, model: 'model-1', payloadJson: JSON.stringify(payload) };
   await ai.getState().saveApiKey({ provider: 'anthropic', llmApiKey: FAKE_API_KEYS.anthropic });
+  app.settings.setState(fakeSettings);
   const analyzeScan = (provider = 'anthropic') =>
-    ai.getState().analyzeScan({ scanId, provider, model: 'model-1', payloadJson });
-  const getMessages = () => messages.getState().messages;
-  return {
-    ai,
-    snapshots,
-    services,
-    settings,
-    entries,
-    scanId,
-    releaseWakeLock,
-    analyzeScan,
-    getMessages,
-  };
+    ai.getState().analyzeScan({ ...request, provider });
+  return { ...app, ai, snapshots, scanId, analyzeScan };
 }
 
 const listStatuses = (results) => results.map(({ status }) => status);
@@ -52,7 +31,7 @@ const listStatuses = (results) => results.map(({ status }) => status);
 afterEach(closeLoopbackServers);
 
 test('sends one POST for taps that repeat while a request runs', async () => {
-  const { services, analyzeScan } = await createFixture();
+  const { services, analyzeScan } = await launchAiStores();
   const { origin, requests } = await startJsonServer(429, {});
   services.llmClient = createLlmClient({ origin });
 
@@ -62,7 +41,7 @@ test('sends one POST for taps that repeat while a request runs', async () => {
 });
 
 test('aborts the POST on cancel and stores the result as cancelled', async () => {
-  const { ai, services, entries, scanId, analyzeScan } = await createFixture();
+  const { ai, services, entries, scanId, analyzeScan } = await launchAiStores();
   let connectionClosed;
   const { origin } = await startLoopbackServer((response) => {
     connectionClosed = once(response, 'close');
@@ -77,7 +56,7 @@ test('aborts the POST on cancel and stores the result as cancelled', async () =>
 });
 
 test('keeps a key that the provider quotes out of storage, state, messages and the export', async () => {
-  const { ai, snapshots, services, entries, analyzeScan, getMessages } = await createFixture();
+  const { ai, snapshots, services, entries, analyzeScan, listMessages } = await launchAiStores();
   const { origin } = await startJsonServer(401, { error: { message: FAKE_API_KEYS.anthropic } });
   services.llmClient = createLlmClient({ origin });
 
@@ -86,7 +65,7 @@ test('keeps a key that the provider quotes out of storage, state, messages and t
   const outputs = [
     [...entries],
     ai.getState(),
-    getMessages(),
+    listMessages(),
     createExport(snapshots.getState().latest),
   ];
   expect(readAiResults(entries)).toMatchObject([{ failure: 'keyRejected' }]);
@@ -94,7 +73,7 @@ test('keeps a key that the provider quotes out of storage, state, messages and t
 });
 
 test('sends nothing when the saved key belongs to another provider', async () => {
-  const { services, analyzeScan } = await createFixture();
+  const { services, analyzeScan } = await launchAiStores();
   jest.spyOn(services.llmClient, 'requestAnalysis');
 
   await analyzeScan('openai');
@@ -103,7 +82,7 @@ test('sends nothing when the saved key belongs to another provider', async () =>
 });
 
 test('stores a failed result when the keychain cannot be read', async () => {
-  const { services, entries, analyzeScan } = await createFixture();
+  const { services, entries, analyzeScan } = await launchAiStores();
   jest.spyOn(services.keychain, 'readItem').mockRejectedValue(new Error('Keychain locked'));
 
   await analyzeScan();
@@ -112,7 +91,7 @@ test('stores a failed result when the keychain cannot be read', async () => {
 });
 
 test('stores the 3 latest attempts and the last good answer', async () => {
-  const { settings, entries, analyzeScan } = await createFixture();
+  const { settings, entries, analyzeScan } = await launchAiStores();
   await analyzeScan();
   settings.setState({ llmOutcome: 'timeout' });
 
@@ -122,7 +101,7 @@ test('stores the 3 latest attempts and the last good answer', async () => {
 });
 
 test('keeps aiResultId on the last good answer after a failure', async () => {
-  const { snapshots, settings, entries, analyzeScan } = await createFixture();
+  const { snapshots, settings, entries, analyzeScan } = await launchAiStores();
   await analyzeScan();
   const [answer] = readAiResults(entries);
   settings.setState({ llmOutcome: 'offline' });
@@ -132,16 +111,17 @@ test('keeps aiResultId on the last good answer after a failure', async () => {
   expect(snapshots.getState().scans).toMatchObject([{ aiResultId: answer.id }]);
 });
 
-test('lets the screen sleep again after a failure', async () => {
-  const { releaseWakeLock, analyzeScan } = await createFixture({ llmOutcome: 'timeout' });
+test('releases the wake lock after a failure', async () => {
+  const { services, analyzeScan } = await launchAiStores({ llmOutcome: 'timeout' });
+  services.phone.releaseWakeLock.mockClear();
 
   await analyzeScan();
 
-  expect(releaseWakeLock).toHaveBeenCalledTimes(1);
+  expect(services.phone.releaseWakeLock).toHaveBeenCalledTimes(1);
 });
 
 test('stores nothing for an earlier scan that was deleted during the request', async () => {
-  const { snapshots, settings, entries, scanId, analyzeScan } = await createFixture({
+  const { snapshots, settings, entries, scanId, analyzeScan } = await launchAiStores({
     latency: 'stalled',
   });
   await snapshots.getState().updateScan(scanId, { savedToHistory: true });
@@ -156,40 +136,40 @@ test('stores nothing for an earlier scan that was deleted during the request', a
 });
 
 test('keeps the answer in memory and reports a full disk', async () => {
-  const { ai, settings, scanId, analyzeScan, getMessages } = await createFixture();
+  const { ai, settings, scanId, analyzeScan, listMessages } = await launchAiStores();
   settings.setState({ disk: 'full' });
 
   await analyzeScan();
   await ai.getState().loadResults(scanId);
 
   expect(listStatuses(ai.getState().resultsByScanId[scanId])).toEqual(['done']);
-  expect(getMessages()).toEqual(['Saving this analysis failed. Free up space on your phone.']);
+  expect(listMessages()).toEqual(['Saving this analysis failed. Free up space on your phone.']);
 });
 
 test('reports corrupt results and loads none', async () => {
-  const { ai, entries, scanId, getMessages } = await createFixture();
+  const { ai, entries, scanId, listMessages } = await launchAiStores();
   entries.set(`aiResults:${scanId}`, '{');
 
   await ai.getState().loadResults(scanId);
 
   expect(ai.getState().resultsByScanId[scanId]).toEqual([]);
-  expect(getMessages()).toEqual(['The saved analysis of this scan could not be opened.']);
+  expect(listMessages()).toEqual(['The saved analysis of this scan could not be opened.']);
 });
 
 test('reports an unreadable keychain at launch without rejecting', async () => {
-  const { ai, services, getMessages } = await createFixture();
+  const { ai, services, listMessages } = await launchAiStores();
   jest.spyOn(services.storage, 'getItem').mockRejectedValue(new Error('I/O error'));
   jest.spyOn(services.keychain, 'readItem').mockRejectedValue(new Error('Keychain locked'));
 
   await ai.getState().loadAiSettings();
 
-  expect(getMessages()).toEqual([
+  expect(listMessages()).toEqual([
     'Your API key could not be read. Restart Meshglass to try again.',
   ]);
 });
 
 test('loads the masked key and the default model of each provider at launch', async () => {
-  const { ai, services } = await createFixture();
+  const { ai, services } = await launchAiStores();
   await ai.getState().setDefaultModel('anthropic', 'model-a');
   await ai.getState().setDefaultModel('gemini', 'model-g');
   const relaunchedAi = createStores(services).ai;

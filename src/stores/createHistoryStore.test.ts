@@ -1,13 +1,10 @@
+import { createHistoryEntries, listStoredScanIds } from '../../tests/support/createHistoryEntries';
 import { createSmallHome, PLUG_CHILD_RLOC16 } from '../../tests/support/createSmallHome';
-import {
-  failStorage,
-  launchStores,
-  listStoredScanIds,
-  storeScans,
-} from '../../tests/support/launchStores';
+import { injectStorageFailure } from '../../tests/support/injectStorageFailure';
+import { launchStores } from '../../tests/support/launchStores';
 
-async function launchWithHistory(scanCount) {
-  const { entries, scanIds } = await storeScans(scanCount);
+async function launchStoresWithHistory(scanCount) {
+  const { entries, scanIds } = await createHistoryEntries(scanCount);
   const app = await launchStores({ tier: 'pro' }, entries);
   return { ...app, scanIds, getHistory: app.stores.history.getState };
 }
@@ -23,7 +20,7 @@ test('adds a partial scan to History', async () => {
 
 describe('deleting', () => {
   test('removes an older scan from storage', async () => {
-    const app = await launchWithHistory(3);
+    const app = await launchStoresWithHistory(3);
 
     await app.getHistory().deleteFromHistory(app.scanIds[1]);
 
@@ -31,7 +28,7 @@ describe('deleting', () => {
   });
 
   test('keeps the latest scan as the latest, also after a relaunch', async () => {
-    const app = await launchWithHistory(2);
+    const app = await launchStoresWithHistory(2);
 
     await app.getHistory().deleteFromHistory(app.scanIds[0]);
 
@@ -41,8 +38,8 @@ describe('deleting', () => {
   });
 
   test('keeps a scan listed, and says so, when it cannot be removed', async () => {
-    const app = await launchWithHistory(2);
-    failStorage(app.services, 'removeItem');
+    const app = await launchStoresWithHistory(2);
+    injectStorageFailure(app.services, 'removeItem');
 
     await app.getHistory().deleteFromHistory(app.scanIds[1]);
 
@@ -51,7 +48,7 @@ describe('deleting', () => {
   });
 
   test('removes an older scan while the disk is full', async () => {
-    const app = await launchWithHistory(2);
+    const app = await launchStoresWithHistory(2);
     app.settings.setState({ disk: 'full' });
 
     await app.getHistory().deleteFromHistory(app.scanIds[1]);
@@ -64,7 +61,7 @@ describe('deleting', () => {
 
 describe('the limit of 200 scans', () => {
   test('adds the 200th scan without a prompt', async () => {
-    const app = await launchWithHistory(200);
+    const app = await launchStoresWithHistory(200);
     await app.getHistory().deleteFromHistory(app.scanIds[5]);
 
     await app.runScan();
@@ -74,7 +71,7 @@ describe('the limit of 200 scans', () => {
   });
 
   test('prompts at the 201st scan and deletes nothing meanwhile', async () => {
-    const app = await launchWithHistory(200);
+    const app = await launchStoresWithHistory(200);
 
     const newId = await app.runScan();
 
@@ -83,7 +80,7 @@ describe('the limit of 200 scans', () => {
   });
 
   test('replaces only the oldest scan, even when the prompt is accepted twice', async () => {
-    const app = await launchWithHistory(200);
+    const app = await launchStoresWithHistory(200);
     const newId = await app.runScan();
 
     await app.getHistory().replaceOldestScan();
@@ -93,7 +90,7 @@ describe('the limit of 200 scans', () => {
   });
 
   test('keeps the new scan as the latest, outside History, when the prompt is refused', async () => {
-    const app = await launchWithHistory(200);
+    const app = await launchStoresWithHistory(200);
     const id = await app.runScan();
 
     app.getHistory().dismissLimitPrompt();
@@ -103,7 +100,7 @@ describe('the limit of 200 scans', () => {
   });
 
   test('keeps the oldest scan when the new one cannot be added', async () => {
-    const app = await launchWithHistory(200);
+    const app = await launchStoresWithHistory(200);
     await app.runScan();
     app.settings.setState({ disk: 'full' });
 
@@ -114,7 +111,7 @@ describe('the limit of 200 scans', () => {
   });
 
   test('prompts when a purchase would add the 201st scan', async () => {
-    const app = await launchStores({}, (await storeScans(200)).entries);
+    const app = await launchStores({}, (await createHistoryEntries(200)).entries);
     await app.runScan();
 
     await app.stores.pro.getState().buyPro();

@@ -1,5 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
-import { launchStores, listStoredScanIds } from '../../tests/support/launchStores';
+import { listStoredScanIds } from '../../tests/support/createHistoryEntries';
+import { launchStores } from '../../tests/support/launchStores';
 import { createStores, loadStores } from './createStores';
 
 async function launchApp(...launchArguments) {

@@ -1,9 +1,6 @@
-import {
-  failStorage,
-  launchStores,
-  listStoredScanIds,
-  storeScans,
-} from '../../tests/support/launchStores';
+import { createHistoryEntries, listStoredScanIds } from '../../tests/support/createHistoryEntries';
+import { injectStorageFailure } from '../../tests/support/injectStorageFailure';
+import { launchStores } from '../../tests/support/launchStores';
 
 const PRO = { tier: 'pro' };
 
@@ -22,7 +19,7 @@ describe('saving', () => {
 
   test('shows a scan that cannot be written, outside History, and says so', async () => {
     const app = await launchStores(PRO);
-    failStorage(app.services, 'setItem', /^scan:/);
+    injectStorageFailure(app.services, 'setItem', /^scan:/);
 
     await app.runScan();
 
@@ -35,7 +32,7 @@ describe('saving', () => {
     async (tier) => {
       const app = await launchStores({ tier });
       const earlierId = await app.runScan();
-      failStorage(app.services, 'setItem', /^scan:/);
+      injectStorageFailure(app.services, 'setItem', /^scan:/);
 
       await app.runScan();
 
@@ -44,9 +41,9 @@ describe('saving', () => {
   );
 
   test('keeps every scan, including the new one, when the index write fails', async () => {
-    const { entries, scanIds } = await storeScans(2);
+    const { entries, scanIds } = await createHistoryEntries(2);
     const app = await launchStores(PRO, entries);
-    failStorage(app.services, 'setItem', /^scanIndex$/);
+    injectStorageFailure(app.services, 'setItem', /^scanIndex$/);
 
     const newId = await app.runScan();
 
@@ -57,10 +54,10 @@ describe('saving', () => {
   test.each([/^aiResults:/, /^scan:/])(
     'keeps the new scan as the latest when removing %s of the replaced one fails',
     async (keyPattern) => {
-      const { entries, scanIds } = await storeScans(1);
+      const { entries, scanIds } = await createHistoryEntries(1);
       const app = await launchStores({}, entries);
       await app.stores.history.getState().deleteFromHistory(scanIds[0]);
-      failStorage(app.services, 'removeItem', keyPattern);
+      injectStorageFailure(app.services, 'removeItem', keyPattern);
 
       const newId = await app.runScan();
 
@@ -72,7 +69,7 @@ describe('saving', () => {
   test('keeps a scan that was added to History while the index write failed', async () => {
     const app = await launchStores();
     const firstId = await app.runScan();
-    failStorage(app.services, 'setItem', /^scanIndex$/);
+    injectStorageFailure(app.services, 'setItem', /^scanIndex$/);
     await app.stores.pro.getState().buyPro();
 
     const relaunchedApp = await launchStores(PRO, app.entries);
@@ -114,7 +111,7 @@ describe('loading', () => {
   ])(
     'reports a latest scan that is %s and shows the one before it',
     async (_defect, corruptJson) => {
-      const { entries, scanIds } = await storeScans(3);
+      const { entries, scanIds } = await createHistoryEntries(3);
       entries.set(`scan:${scanIds[0]}`, corruptJson(entries.get(`scan:${scanIds[0]}`)));
 
       const app = await launchStores(PRO, entries);
@@ -130,9 +127,9 @@ describe('loading', () => {
   test.each([
     ['lost', (entries) => entries.delete('scanIndex')],
     ['corrupt', (entries) => entries.set('scanIndex', '{')],
-  ])('rebuilds a %s index in date order and says so', async (_defect, damageIndex) => {
-    const { entries, scanIds } = await storeScans(3);
-    damageIndex(entries);
+  ])('rebuilds a %s index in date order and says so', async (_defect, corruptIndex) => {
+    const { entries, scanIds } = await createHistoryEntries(3);
+    corruptIndex(entries);
 
     const app = await launchStores(PRO, entries);
 
@@ -141,7 +138,7 @@ describe('loading', () => {
   });
 
   test('rebuilds the index around a corrupt scan, which it reports only once', async () => {
-    const { entries, scanIds } = await storeScans(3);
+    const { entries, scanIds } = await createHistoryEntries(3);
     entries.set(`scan:${scanIds[1]}`, '{').delete('scanIndex');
 
     const app = await launchStores(PRO, entries);
@@ -154,18 +151,20 @@ describe('loading', () => {
   });
 
   test('recovers a scan whose read failed during an earlier rebuild', async () => {
-    const { entries, scanIds } = await storeScans(2);
+    const { entries, scanIds } = await createHistoryEntries(2);
     entries.delete('scanIndex');
     await launchStores(PRO, entries, (services) =>
-      failStorage(services, 'getItem', new RegExp(scanIds[1])),
+      injectStorageFailure(services, 'getItem', new RegExp(scanIds[1])),
     );
 
     expect((await launchStores(PRO, entries)).listHistoryIds()).toEqual(scanIds);
   });
 
   test('loses no scan to a save that follows a failed load', async () => {
-    const { entries, scanIds } = await storeScans(2);
-    const app = await launchStores(PRO, entries, (services) => failStorage(services, 'getAllKeys'));
+    const { entries, scanIds } = await createHistoryEntries(2);
+    const app = await launchStores(PRO, entries, (services) =>
+      injectStorageFailure(services, 'getAllKeys'),
+    );
 
     const newId = await app.runScan();
 
@@ -175,7 +174,7 @@ describe('loading', () => {
 });
 
 test('holds the latest scan and the two that were opened last in memory', async () => {
-  const { entries, scanIds } = await storeScans(4);
+  const { entries, scanIds } = await createHistoryEntries(4);
   const app = await launchStores(PRO, entries);
   const getItem = jest.spyOn(app.services.storage, 'getItem');
 

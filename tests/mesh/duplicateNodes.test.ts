@@ -1,4 +1,6 @@
-import { createRouteRow, findDevice, listNames, scanScript } from '../support/scriptedMesh';
+import { scanScript } from '../support/scanScript';
+import { findDevice, listNames } from '../support/snapshotQueries';
+import { createRouteRow } from '../support/threadAttributes';
 
 const PLUG = { name: 'Plug', rloc16: 0x1000 };
 

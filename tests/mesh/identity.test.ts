@@ -1,14 +1,12 @@
+import { scanScript } from '../support/scanScript';
+import { findDevice, listLinkNames, listNames } from '../support/snapshotQueries';
 import {
   createInterfaces,
   createLocatorAddress,
   createNeighborRow,
   createRouteRow,
   encodeOctets,
-  findDevice,
-  listLinkNames,
-  listNames,
-  scanScript,
-} from '../support/scriptedMesh';
+} from '../support/threadAttributes';
 
 const PLUG = { name: 'Plug', rloc16: 0x1000 };
 
@@ -22,7 +20,7 @@ describe('extended address', () => {
     ]);
   });
 
-  test('a factory EUI-64 in HardwareAddress gives way to the own route row', async () => {
+  test('a factory EUI-64 in HardwareAddress is overridden by the own route row', async () => {
     const attributes = { '0/51/0': createInterfaces({ hardwareAddress: '0011220000000001' }) };
     const lamp = { name: 'Lamp', rloc16: 0x0400, extAddress: '3600000000000002', attributes };
 

@@ -1,5 +1,6 @@
-import { findDevice, listLeaderNames, listNames, scanScript } from '../support/scriptedMesh';
+import { scanScript } from '../support/scanScript';
 import { scanSimulatedCapture } from '../support/simulatedCaptures';
+import { findDevice, listLeaderNames, listNames } from '../support/snapshotQueries';
 
 const PLUG = { name: 'Plug', rloc16: 0x1000 };
 const SENSOR = { name: 'Sensor', rloc16: 0x1001, parentQuality: 1, attributes: { '0/47/12': 24 } };

@@ -12,7 +12,7 @@ import { layoutGraph } from '../../src/mesh/layout/layoutGraph';
 import { placeLabels } from '../../src/mesh/layout/placeLabels';
 import { getMaxZoom, zoomLayout } from '../../src/mesh/layout/zoomLayout';
 import { findLayoutDefects } from '../support/findLayoutDefects';
-import { scanScript } from '../support/scriptedMesh';
+import { scanScript } from '../support/scanScript';
 import { scanSimulatedCapture, SIMULATED_CAPTURE_NAMES } from '../support/simulatedCaptures';
 
 const ROUTERS = range(32).map((routerId) => ({ name: `Plug ${routerId}`, rloc16: routerId << 10 }));

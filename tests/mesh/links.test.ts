@@ -1,12 +1,11 @@
+import { scanScript } from '../support/scanScript';
+import { findDevice, listLinkNames } from '../support/snapshotQueries';
 import {
   createInterfaces,
   createLocatorAddress,
   createNeighborRow,
   createRouteRow,
-  findDevice,
-  listLinkNames,
-  scanScript,
-} from '../support/scriptedMesh';
+} from '../support/threadAttributes';
 
 const HUB = { name: 'Hub', rloc16: 0x0400, type: 'borderRouter' };
 const PLUG = { name: 'Plug', rloc16: 0x1000 };
@@ -57,7 +56,7 @@ describe('parent links', () => {
     expect(listLinkNames(snapshot)).toEqual(['Button - Hub']);
   });
 
-  test('the RLOC address places an accessory that hides its diagnostics', async () => {
+  test('the RLOC address locates an accessory that hides its diagnostics', async () => {
     const attributes = {
       '0/51/0': createInterfaces({ ipv6Addresses: [createLocatorAddress('0405')] }),
     };

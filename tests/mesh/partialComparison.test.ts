@@ -1,5 +1,5 @@
 import { compareSnapshots } from '../../src/mesh/comparison/compareSnapshots';
-import { scanScript } from '../support/scriptedMesh';
+import { scanScript } from '../support/scanScript';
 
 const PLUG = { name: 'Plug', rloc16: 0x1000 };
 const UNANSWERED_PLUG = { ...PLUG, status: 'timeout' };

@@ -1,15 +1,9 @@
 import { mergeCaptures } from '../../dev/homes/Capture';
 import { createCapture } from '../../dev/homes/createCapture';
 import { scanCapture } from '../../dev/replay/scanCapture';
-import {
-  createInterfaces,
-  createLocatorAddress,
-  findDevice,
-  listLeaderNames,
-  listLinkNames,
-  listNames,
-  scanScript,
-} from '../support/scriptedMesh';
+import { scanScript } from '../support/scanScript';
+import { findDevice, listLeaderNames, listLinkNames, listNames } from '../support/snapshotQueries';
+import { createInterfaces, createLocatorAddress } from '../support/threadAttributes';
 
 const HUB = { name: 'Hub', rloc16: 0x0400, type: 'borderRouter' };
 const PLUG = { name: 'Plug', rloc16: 0x1000 };
@@ -19,7 +13,7 @@ function scanPartitions(...scripts) {
 }
 
 /** Scans a hub that leads and a plug linked to it, with changes to the hub's TXT record. */
-function scanWithHubRecord(txtChanges) {
+function scanHubAndPlug(txtChanges) {
   const capture = createCapture({ nodes: [HUB, PLUG], routerLinks: [[0x0400, 0x1000, 3]] });
   Object.assign(capture.borderRouters[0].txt, txtChanges);
   return scanCapture(capture);
@@ -201,17 +195,15 @@ describe('an accessory without an extended PAN ID', () => {
 
 describe('border routers', () => {
   test('a record without a role matches by address', async () => {
-    expect(listLinkNames(await scanWithHubRecord({ sb: '000001b1' }))).toEqual(['Hub - Plug']);
+    expect(listLinkNames(await scanHubAndPlug({ sb: '000001b1' }))).toEqual(['Hub - Plug']);
   });
 
   test('a record with another address matches by its advertised leader role', async () => {
-    expect(listLinkNames(await scanWithHubRecord({ xa: '0a00000000000001' }))).toEqual([
-      'Hub - Plug',
-    ]);
+    expect(listLinkNames(await scanHubAndPlug({ xa: '0a00000000000001' }))).toEqual(['Hub - Plug']);
   });
 
   test("an advertised leader without a partition ID leads its network's only partition", async () => {
-    const snapshot = await scanWithHubRecord({ xa: '0a00000000000001', pt: undefined });
+    const snapshot = await scanHubAndPlug({ xa: '0a00000000000001', pt: undefined });
 
     expect(listLeaderNames(snapshot)).toEqual(['Hub']);
   });
@@ -222,7 +214,7 @@ describe('border routers', () => {
   ])(
     'a record with another address and %s stays without links',
     async (_description, txtChanges) => {
-      const snapshot = await scanWithHubRecord({ xa: '0a00000000000001', ...txtChanges });
+      const snapshot = await scanHubAndPlug({ xa: '0a00000000000001', ...txtChanges });
 
       expect(findDevice(snapshot, 'Hub').role).toBe('borderRouter');
       expect(listLinkNames(snapshot)).toEqual(['Plug - Router 0x0400']);

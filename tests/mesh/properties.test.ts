@@ -9,7 +9,7 @@ const SEED = 20_270_108;
 const CAPTURE_NAMES = ['family-home', 'split-partition', 'two-networks', 'reparent-after'];
 const PER_SCAN_FIELDS = ['id', 'scanId', 'scan', 'readAt', 'readDurationMs'];
 
-async function scanToJson(capture) {
+async function getScanJson(capture) {
   const snapshot = await scanCapture(capture);
   return JSON.stringify(snapshot, (key, value) =>
     PER_SCAN_FIELDS.includes(key) ? undefined : value,
@@ -26,7 +26,7 @@ function listValuePaths(value, parentPath) {
 }
 
 /** Generates copies of `capture` with up to 150 values replaced by arbitrary ones. */
-function createDamagedCaptures(capture) {
+function createCorruptCaptures(capture) {
   const paths = capture.accessories.flatMap(({ attributes }, index) =>
     listValuePaths(attributes, [index, 'attributes']),
   );
@@ -36,10 +36,10 @@ function createDamagedCaptures(capture) {
     fc.nat(63).map((id) => id << 10),
     fc.constant(undefined),
   );
-  const damage = fc.tuple(fc.nat(paths.length - 1), replacement);
-  return fc.array(damage, { maxLength: 150, size: 'max' }).map((damages) => {
+  const mutation = fc.tuple(fc.nat(paths.length - 1), replacement);
+  return fc.array(mutation, { maxLength: 150, size: 'max' }).map((mutations) => {
     const copy = structuredClone(capture);
-    for (const [pathIndex, value] of damages) {
+    for (const [pathIndex, value] of mutations) {
       const path = paths[pathIndex];
       const container = path.slice(0, -1).reduce((parent, key) => parent?.[key], copy.accessories);
       if (typeof container === 'object' && container !== null) container[path.at(-1)] = value;
@@ -55,41 +55,41 @@ function createPermutations(items) {
 describe.each(CAPTURE_NAMES)('%s', (name) => {
   const capture = readSimulatedCapture(name);
 
-  function checkDamagedScans(numRuns, checkSnapshot) {
-    const property = fc.asyncProperty(createDamagedCaptures(capture), async (damagedCapture) => {
-      checkSnapshot(await scanCapture(damagedCapture));
+  function checkCorruptScans(numRuns, checkSnapshot) {
+    const property = fc.asyncProperty(createCorruptCaptures(capture), async (corruptCapture) => {
+      checkSnapshot(await scanCapture(corruptCapture));
     });
     return fc.assert(property, { seed: SEED, numRuns, endOnFailure: true });
   }
 
   test('the order of accessories and border routers never changes the mesh', async () => {
-    const expectedJson = await scanToJson(capture);
+    const expectedJson = await getScanJson(capture);
     const shuffledCaptures = fc.record({
       accessories: createPermutations(capture.accessories),
       borderRouters: createPermutations(capture.borderRouters),
     });
 
     const property = fc.asyncProperty(shuffledCaptures, async (shuffledCapture) => {
-      expect(await scanToJson(shuffledCapture)).toBe(expectedJson);
+      expect(await getScanJson(shuffledCapture)).toBe(expectedJson);
     });
     await fc.assert(property, { seed: SEED, numRuns: 10 });
   });
 
-  test('damaged attributes never throw or lose an accessory', () =>
-    checkDamagedScans(25, (snapshot) => {
+  test('corrupt attributes never throw or lose an accessory', () =>
+    checkCorruptScans(25, (snapshot) => {
       const { devices } = snapshotSchema.parse(snapshot);
       expect(devices.filter(({ accessoryId }) => accessoryId !== null)).toHaveLength(
         capture.accessories.length,
       );
     }));
 
-  test('damaged attributes never give two devices one key', () =>
-    checkDamagedScans(25, ({ devices }) => {
+  test('corrupt attributes never give two devices one key', () =>
+    checkCorruptScans(25, ({ devices }) => {
       expect(new Set(devices.map(({ deviceKey }) => deviceKey)).size).toBe(devices.length);
     }));
 
-  test('damaged attributes still give a layout without defects', () =>
-    checkDamagedScans(8, (snapshot) => {
+  test('corrupt attributes still give a layout without defects', () =>
+    checkCorruptScans(8, (snapshot) => {
       expect(findLayoutDefects(snapshot, PHONE_GRAPH_SIZE)).toEqual([]);
     }));
 });

@@ -1,5 +1,5 @@
 import {
-  readTruth,
+  readGroundTruth,
   scanSimulatedCapture,
   SIMULATED_CAPTURE_NAMES,
 } from '../support/simulatedCaptures';
@@ -19,7 +19,7 @@ function formatLink(kind, firstAddress, secondAddress) {
 }
 
 test('the truth files hold 415 observable nodes, 663 observable links and 16 leaders', () => {
-  const truths = SIMULATED_CAPTURE_NAMES.map(readTruth);
+  const truths = SIMULATED_CAPTURE_NAMES.map(readGroundTruth);
   const countObservable = (field) =>
     truths.flatMap((truth) => truth[field]).filter(({ observable }) => observable).length;
 
@@ -31,7 +31,7 @@ test('the truth files hold 415 observable nodes, 663 observable links and 16 lea
 });
 
 describe.each(SIMULATED_CAPTURE_NAMES)('%s', (name) => {
-  const truth = readTruth(name);
+  const truth = readGroundTruth(name);
   const trueLinks = truth.links.filter(({ observable }) => observable);
   let snapshot;
   let meshDevices;

@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit/math';
-import { scanScript } from '../support/scriptedMesh';
+import { scanScript } from '../support/scanScript';
 
 /** Scans one accessory router with the given children and links, and lists its weak points. */
 async function findReasons({ childCount = 0, linkQualities = [[3]], attributes = {} }) {
@@ -81,8 +81,8 @@ test.each([
   [[2, 2], true],
   [[2, 1], false],
 ])(
-  'a weak link beside a detour of quality %j has isRedundant %p',
-  async (detourQualities, isRedundant) => {
+  'a weak link beside an indirect route of quality %j has isRedundant %p',
+  async (indirectQualities, isRedundant) => {
     const { weakPoints } = await scanScript({
       nodes: [
         { name: 'A', rloc16: 0x0400 },
@@ -92,7 +92,7 @@ test.each([
       routerLinks: [
         [0x0400, 0x0800, 1],
         [0x0400, 0x0c00, 3],
-        [0x0800, 0x0c00, ...detourQualities],
+        [0x0800, 0x0c00, ...indirectQualities],
       ],
     });
 

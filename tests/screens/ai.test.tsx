@@ -1,19 +1,20 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { FAKE_API_KEYS } from '../../dev/fakes/fakeApiKeys';
 import { createOversizedHome } from '../../dev/homes/createOversizedHome';
 import { renderAiDiagnose, submitApiKey } from '../support/renderAiDiagnose';
-import { openMenuItem, pressBack, pressControl, renderApp } from '../support/renderApp';
+import { renderApp } from '../support/renderApp';
+import { openMenuItem, pressBack, pressControl, typeText } from '../support/userEvents';
 
 const ANSWER_TEXT = 'Garage plug and Hall lamp barely hear each other.';
 
 async function submitModelId(text) {
-  fireEvent.changeText(screen.getByLabelText(/^Type a model ID/), text);
+  typeText(/^Type a model ID/, text);
   await pressControl('Use ID');
 }
 
 describe('AI Diagnose', () => {
   /** The fake keychain does not survive a relaunch, so the new app has no key. */
-  async function relaunchAfterAnswer(fakeSettings) {
+  async function relaunchAppAfterAnswer(fakeSettings) {
     const { storedEntries } = await renderAiDiagnose();
     await pressControl('Analyze');
     screen.unmount();
@@ -85,13 +86,13 @@ describe('AI Diagnose', () => {
   });
 
   test('shows the saved answer after a relaunch', async () => {
-    await relaunchAfterAnswer({ tier: 'pro' });
+    await relaunchAppAfterAnswer({ tier: 'pro' });
 
     expect(screen.getByText(ANSWER_TEXT)).toBeVisible();
   });
 
   test('links to Settings when no key is saved', async () => {
-    await relaunchAfterAnswer({ tier: 'pro' });
+    await relaunchAppAfterAnswer({ tier: 'pro' });
 
     await pressControl('Open Settings');
 
@@ -99,7 +100,7 @@ describe('AI Diagnose', () => {
   });
 
   test('locks when the store reports a refund', async () => {
-    const { changeSettings } = await relaunchAfterAnswer({ tier: 'free', latency: 'stalled' });
+    const { changeSettings } = await relaunchAppAfterAnswer({ tier: 'free', latency: 'stalled' });
 
     await changeSettings({ latency: 'instant' });
 
@@ -157,7 +158,7 @@ describe('Settings', () => {
     await renderKeyDialog();
 
     await pressControl('Gemini', 'radio');
-    fireEvent.changeText(screen.getByLabelText('API key'), FAKE_API_KEYS.anthropic);
+    typeText('API key', FAKE_API_KEYS.anthropic);
 
     expect(screen.getByText(/looks like a key for Anthropic/)).toBeOnTheScreen();
   });

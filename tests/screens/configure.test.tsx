@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { HomeError } from '../../src/services/home/HomeError';
-import { renderAccessory, swipeBack, typeSetting } from '../support/renderAccessory';
-import { pressControl, pressControlTwice } from '../support/renderApp';
+import { renderAccessory } from '../support/renderAccessory';
+import { pressControl, pressControlTwice, swipeBack, typeText } from '../support/userEvents';
 
 const FADE_TIME = { '1/8/16': 10 };
 
@@ -14,7 +14,7 @@ async function openConfigure(attributes) {
 async function editFadeTime(fakeSettings = {}) {
   const app = await openConfigure(FADE_TIME);
   await app.changeSettings(fakeSettings);
-  typeSetting('Fade time', '2,5');
+  typeText('Fade time', '2,5');
   return app;
 }
 
@@ -47,16 +47,16 @@ test('reads the settings again after Try again', async () => {
   expect(screen.getByLabelText('Fade time')).toHaveDisplayValue('1');
 });
 
-test('writes Off as 0 and Previous as null', async () => {
-  const { writeAttribute } = await openConfigure({ '1/6/16387': null });
-  expect(screen.getByRole('radio', { name: 'Previous' })).toBeChecked();
+test.each([
+  ['Off', 0, null],
+  ['Previous', null, 0],
+])('writes %s as %j', async (label, expectedValue, currentValue) => {
+  const { writeAttribute } = await openConfigure({ '1/6/16387': currentValue });
 
-  await pressControl('Off', 'radio');
-  await pressControl('Apply');
-  await pressControl('Previous', 'radio');
+  await pressControl(label, 'radio');
   await pressControl('Apply');
 
-  expect(listWrittenValues(writeAttribute)).toEqual([0, null]);
+  expect(listWrittenValues(writeAttribute)).toEqual([expectedValue]);
 });
 
 test('steps a custom brightness down from 100%', async () => {
@@ -90,7 +90,7 @@ test('names the deadband of a setpoint that is too close, and does not write it'
   const attributes = { '1/513/18': 2000, '1/513/17': 2400, '1/513/25': 25, '1/516/0': 0 };
   const { writeAttribute } = await openConfigure(attributes);
 
-  typeSetting('Heat to', '23');
+  typeText('Heat to', '23');
   await pressControl('Apply');
 
   expect(

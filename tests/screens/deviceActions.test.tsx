@@ -1,13 +1,20 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { TIME_ZONE_FEATURE } from '../../dev/homes/demoSettings';
-import { renderAccessory, swipeBack } from '../support/renderAccessory';
-import { advanceTime, pressControl, pressControlTwice, pressGraphNode } from '../support/renderApp';
+import { renderAccessory } from '../support/renderAccessory';
+import {
+  advanceTime,
+  pressControl,
+  pressControlTwice,
+  pressGraphNode,
+  saveNickname,
+  swipeBack,
+} from '../support/userEvents';
 
 const IDENTIFY_LIGHT = { '1/29/1': [3], '1/3/1': 1 };
-const SLOW_CLOCK = { '0/56/0': { driftSec: -300 } };
+const DRIFTED_CLOCK = { '0/56/0': { driftSec: -300 } };
 
 test('scanning and opening Device, Time sync and Configure sends no write or command', async () => {
-  const app = await renderAccessory({ ...IDENTIFY_LIGHT, ...SLOW_CLOCK, '1/6/16387': 0 });
+  const app = await renderAccessory({ ...IDENTIFY_LIGHT, ...DRIFTED_CLOCK, '1/6/16387': 0 });
 
   await pressControl('Time sync');
   await pressControl('Close');
@@ -91,7 +98,7 @@ describe('Time sync', () => {
   });
 
   test('says that Apply also sends the time zone', async () => {
-    await renderAccessory({ ...SLOW_CLOCK, ...TIME_ZONE_FEATURE });
+    await renderAccessory({ ...DRIFTED_CLOCK, ...TIME_ZONE_FEATURE });
 
     await pressControl('Time sync');
 
@@ -99,7 +106,7 @@ describe('Time sync', () => {
   });
 
   test('returns to the device when Close is tapped twice', async () => {
-    await renderAccessory(SLOW_CLOCK);
+    await renderAccessory(DRIFTED_CLOCK);
     await pressControl('Time sync');
 
     await pressControlTwice('Close');
@@ -108,7 +115,7 @@ describe('Time sync', () => {
   });
 
   test('reports a failure that arrives after the sheet was closed', async () => {
-    const { changeSettings } = await renderAccessory(SLOW_CLOCK, { writeOutcome: 'refused' });
+    const { changeSettings } = await renderAccessory(DRIFTED_CLOCK, { writeOutcome: 'refused' });
     await pressControl('Time sync');
     await changeSettings({ latency: 'stalled' });
     await pressControl('Apply');
@@ -120,7 +127,7 @@ describe('Time sync', () => {
   });
 
   test('shows a refused time with the remaining drift, and records it as not applied', async () => {
-    const { readRows } = await renderAccessory(SLOW_CLOCK, { writeOutcome: 'refused' });
+    const { readRows } = await renderAccessory(DRIFTED_CLOCK, { writeOutcome: 'refused' });
     await pressControl('Time sync');
 
     await pressControl('Apply');
@@ -128,5 +135,58 @@ describe('Time sync', () => {
     expect(screen.getByText(/The accessory refused the time/)).toBeVisible();
     expect(screen.getByText('−300 s')).toBeVisible();
     expect(await readRows('timeSyncRecords')).toMatchObject([{ appliedAt: null }]);
+  });
+});
+
+describe('Nickname', () => {
+  test('saves a trimmed nickname, and the header keeps the original name', async () => {
+    await renderAccessory({});
+
+    await saveNickname('  Desk light ');
+
+    expect(screen.getByRole('heading', { name: 'Desk light' })).toBeVisible();
+    expect(screen.getByText('Nickname for Lamp')).toBeVisible();
+  });
+
+  test('removes a nickname', async () => {
+    await renderAccessory({});
+    await saveNickname('Desk light');
+
+    await pressControl('Nickname');
+    await pressControl('Remove');
+
+    expect(screen.getByRole('heading', { name: 'Lamp' })).toBeVisible();
+  });
+
+  test.each([
+    ['   ', 'Enter a nickname.'],
+    ['a'.repeat(41), 'Use at most 40 characters. This has 41.'],
+  ])('refuses %j', async (text, expectedMessage) => {
+    await renderAccessory({});
+
+    await saveNickname(text);
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  test('keeps the typed text when the save fails', async () => {
+    const { changeSettings } = await renderAccessory({});
+    await changeSettings({ disk: 'full' });
+
+    await saveNickname('Desk light');
+
+    expect(screen.getByText(/^The change could not be saved/)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('Desk light')).toBeOnTheScreen();
+  });
+
+  test('keeps the typed text after a tap outside', async () => {
+    await renderAccessory({});
+    await pressControl('Nickname');
+    fireEvent.changeText(screen.getByDisplayValue(''), 'Desk light');
+
+    await pressControl('Close dialog');
+    await advanceTime(1000);
+
+    expect(screen.getByDisplayValue('Desk light')).toBeOnTheScreen();
   });
 });

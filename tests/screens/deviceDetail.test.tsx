@@ -1,17 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { mergeCaptures } from '../../dev/homes/Capture';
 import { createCapture } from '../../dev/homes/createCapture';
 import { readSimulatedCapture } from '../../dev/replay/readCaptureFile';
 import { Cluster } from '../../src/matter/clusters';
 import { HomeError } from '../../src/services/home/HomeError';
-import {
-  advanceTime,
-  openTab,
-  pressControl,
-  pressScan,
-  renderApp,
-  renderScannedApp,
-} from '../support/renderApp';
+import { renderApp, renderScannedApp } from '../support/renderApp';
+import { openTab, pressControl, pressScan } from '../support/userEvents';
 
 function createHome({ sensor = {}, linkQuality = 3, extraNodes = [] } = {}) {
   return createCapture({
@@ -25,7 +19,7 @@ function createHome({ sensor = {}, linkQuality = 3, extraNodes = [] } = {}) {
   });
 }
 
-function addAccessory(fields) {
+function createHomeWithAccessory(fields) {
   const accessories = [{ id: 'other', name: 'Other', status: 'ok', attributes: {}, ...fields }];
   return mergeCaptures(createHome(), { accessories, borderRouters: [] });
 }
@@ -43,12 +37,6 @@ async function renderDevice(name, capture = createHome()) {
 
 const getRow = (name) => screen.getByRole('button', { name });
 
-async function saveNickname(text) {
-  await pressControl('Nickname');
-  fireEvent.changeText(screen.getByDisplayValue(''), text);
-  await pressControl('Save');
-}
-
 test('the header shows the room, role, an RLOC16 of 0, reachability and read time', async () => {
   await renderDevice('Plug');
 
@@ -62,6 +50,11 @@ test('a value of 0 reads differently from an absent one', async () => {
 
   expect(getRow('Uptime')).toHaveTextContent(/0 s$/);
   expect(getRow('Reboot count')).toHaveTextContent(/Not supported$/);
+});
+
+test('a device without fault lists is not shown as free of faults', async () => {
+  await renderDevice('Sensor');
+
   expect(screen.getByText('Does not report faults')).toBeVisible();
 });
 
@@ -89,9 +82,14 @@ test('a tap on a term explains it', async () => {
   expect(screen.getByText(/^Its short address in the mesh/)).toBeVisible();
 });
 
-test('a weak hop is explained, and its action opens the router at the hop', async () => {
+test('a weak hop is explained', async () => {
   await renderDevice('Sensor', createHome({ linkQuality: 1 }));
+
   expect(screen.getByText(/^Plug barely reaches Hub/)).toBeVisible();
+});
+
+test('the action of a weak hop opens the router at the hop', async () => {
+  await renderDevice('Sensor', createHome({ linkQuality: 1 }));
 
   await pressControl('Open Plug');
 
@@ -120,18 +118,27 @@ test('"Show on graph" returns to the saved scan that the device was opened from'
   expect(screen.getByText('Likely path: 1 hop')).toBeVisible();
 });
 
-test('a long neighbor list starts collapsed, and its rows open the named device', async () => {
+describe('a long neighbor list', () => {
   const extraNodes = [
     { name: 'Blind', rloc16: 0x0002 },
     { name: 'Lock', rloc16: 0x0003 },
   ];
-  await renderDevice('Plug', createHome({ extraNodes }));
-  expect(screen.queryByText('Child · 0x0003')).toBeNull();
 
-  await pressControl('Neighbors');
-  await pressControl('Child · 0x0003');
+  test('starts collapsed', async () => {
+    await renderDevice('Plug', createHome({ extraNodes }));
 
-  expect(screen.getByRole('heading', { name: 'Lock' })).toBeVisible();
+    expect(getRow('Neighbors')).toBeCollapsed();
+    expect(screen.queryByText('Child · 0x0003')).toBeNull();
+  });
+
+  test('has rows that open the named device', async () => {
+    await renderDevice('Plug', createHome({ extraNodes }));
+
+    await pressControl('Neighbors');
+    await pressControl('Child · 0x0003');
+
+    expect(screen.getByRole('heading', { name: 'Lock' })).toBeVisible();
+  });
 });
 
 test('a router names the devices that its outage would cut off', async () => {
@@ -158,7 +165,7 @@ test.each([
   {
     variant: 'a Wi-Fi accessory',
     name: 'Other',
-    capture: addAccessory({ attributes: { '0/51/0': [{ 1: true, 7: 1 }] } }),
+    capture: createHomeWithAccessory({ attributes: { '0/51/0': [{ 1: true, 7: 1 }] } }),
     expected: ['Radio', 'Power', 'Health', 'Active faults'],
   },
 ])('shows only the sections that apply to $variant', async ({ name, capture, expected }) => {
@@ -184,63 +191,13 @@ test('a former leader shows that role only as last known, with the date', async 
 });
 
 test('a device that a new scan does not find says so', async () => {
-  const { changeSettings } = await renderDevice('Other', addAccessory({ status: 'timeout' }));
+  const { changeSettings } = await renderDevice(
+    'Other',
+    createHomeWithAccessory({ status: 'timeout' }),
+  );
   await changeSettings({ capture: createHome() });
 
   await pressControl('Scan again');
 
   expect(screen.getByText('No longer in this scan')).toBeVisible();
-});
-
-describe('the nickname dialog', () => {
-  test('saves a trimmed nickname, and the header keeps the original name', async () => {
-    await renderDevice('Sensor');
-
-    await saveNickname('  Hall sensor ');
-
-    expect(screen.getByRole('heading', { name: 'Hall sensor' })).toBeVisible();
-    expect(screen.getByText('Nickname for Sensor')).toBeVisible();
-  });
-
-  test('removes a nickname', async () => {
-    await renderDevice('Sensor');
-    await saveNickname('Hall sensor');
-
-    await pressControl('Nickname');
-    await pressControl('Remove');
-
-    expect(screen.getByRole('heading', { name: 'Sensor' })).toBeVisible();
-  });
-
-  test.each([
-    ['   ', 'Enter a nickname.'],
-    ['a'.repeat(41), 'Use at most 40 characters. This has 41.'],
-  ])('refuses %j', async (text, expectedMessage) => {
-    await renderDevice('Sensor');
-
-    await saveNickname(text);
-
-    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
-  });
-
-  test('keeps the typed text when the save fails', async () => {
-    const { changeSettings } = await renderDevice('Sensor');
-    await changeSettings({ disk: 'full' });
-
-    await saveNickname('Hall sensor');
-
-    expect(screen.getByText(/^The change could not be saved/)).toBeOnTheScreen();
-    expect(screen.getByDisplayValue('Hall sensor')).toBeOnTheScreen();
-  });
-
-  test('keeps the typed text after a tap outside', async () => {
-    await renderDevice('Sensor');
-    await pressControl('Nickname');
-    fireEvent.changeText(screen.getByDisplayValue(''), 'Hall sensor');
-
-    await pressControl('Close dialog');
-    await advanceTime(1000);
-
-    expect(screen.getByDisplayValue('Hall sensor')).toBeOnTheScreen();
-  });
 });

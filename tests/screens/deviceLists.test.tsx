@@ -2,23 +2,18 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { createCapture } from '../../dev/homes/createCapture';
 import { createBattery } from '../../dev/homes/demoAttributes';
-import {
-  advanceTime,
-  openTab,
-  pressControl,
-  pressScan,
-  renderScannedApp,
-} from '../support/renderApp';
+import { createChainScript } from '../support/createChainScript';
+import { renderScannedApp } from '../support/renderApp';
+import { advanceTime, openTab, pressControl, pressScan, typeText } from '../support/userEvents';
 
 function createHome({ plug = {}, sensor = {}, linkQuality = 3 } = {}) {
-  return createCapture({
-    nodes: [
-      { name: 'Hub', rloc16: 0x0400, type: 'borderRouter' },
-      { name: 'Plug', room: 'Garage', rloc16: 0x0800, ...plug },
-      { name: 'Sensor', room: 'Küche', rloc16: 0x0801, ...sensor },
-    ],
-    routerLinks: [[0x0400, 0x0800, linkQuality]],
-  });
+  return createCapture(
+    createChainScript({
+      plug: { room: 'Garage', ...plug },
+      sensor: { room: 'Küche', ...sensor },
+      linkQualities: [linkQuality],
+    }),
+  );
 }
 
 async function renderTab(tabName, homeOptions) {
@@ -28,7 +23,7 @@ async function renderTab(tabName, homeOptions) {
 }
 
 async function enterQuery(query) {
-  fireEvent.changeText(screen.getByLabelText('Search by name or room'), query);
+  typeText('Search by name or room', query);
   await advanceTime();
 }
 

@@ -1,20 +1,21 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { assignHome } from '../../dev/homes/createDemoHome';
 import { createBattery } from '../../dev/homes/demoAttributes';
-import { compareScans, selectScans } from '../support/compareScans';
+import { createHistoryEntries, listStoredScanIds } from '../support/createHistoryEntries';
 import { createSmallHome, PLUG_CHILD_RLOC16 } from '../support/createSmallHome';
-import { listStoredScanIds, storeScans } from '../support/launchStores';
-import { advanceTime, pressControl, pressScan, renderApp } from '../support/renderApp';
+import { renderApp } from '../support/renderApp';
+import { renderComparison, selectScans } from '../support/renderComparison';
+import { advanceTime, pressControl, pressScan } from '../support/userEvents';
 
-async function renderWithHistory(scanCount) {
-  const { entries, scanIds } = await storeScans(scanCount);
+async function renderAppWithHistory(scanCount) {
+  const { entries, scanIds } = await createHistoryEntries(scanCount);
   const readEntry = jest.spyOn(entries, 'get');
   const app = await renderApp({ tier: 'pro', capture: createSmallHome() }, entries);
   return { ...app, scanIds, readEntry };
 }
 
 async function openHistory(scanCount) {
-  const app = await renderWithHistory(scanCount);
+  const app = await renderAppWithHistory(scanCount);
   await pressControl('History');
   return app;
 }
@@ -28,7 +29,7 @@ async function fireRowEvent(rowIndex, ...event) {
   await advanceTime();
 }
 
-function deleteWithScreenReader(rowIndex) {
+function deleteRowWithScreenReader(rowIndex) {
   return fireRowEvent(rowIndex, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
 }
 
@@ -55,7 +56,7 @@ describe('History', () => {
     ['Delete oldest', false],
     ['Keep oldest', true],
   ])('applies "%s" when a scan exceeds the limit', async (label, isOldestStored) => {
-    const { storedEntries, scanIds } = await renderWithHistory(200);
+    const { storedEntries, scanIds } = await renderAppWithHistory(200);
     await pressScan();
 
     await pressControl(label);
@@ -77,7 +78,7 @@ describe('History', () => {
     await openHistory(3);
     selectScans(0, 1);
 
-    await deleteWithScreenReader(1);
+    await deleteRowWithScreenReader(1);
 
     expect(screen.getByRole('button', { name: 'Compare' })).toBeDisabled();
   });
@@ -94,7 +95,7 @@ describe('History', () => {
 
   test('adds the latest scan back after it was deleted', async () => {
     await openHistory(2);
-    await deleteWithScreenReader(0);
+    await deleteRowWithScreenReader(0);
 
     await pressControl('Add latest scan');
 
@@ -102,7 +103,7 @@ describe('History', () => {
   });
 
   test('loads the scans on Try again after storage could not be listed', async () => {
-    const { entries } = await storeScans(2);
+    const { entries } = await createHistoryEntries(2);
     const listKeys = jest.spyOn(entries, 'keys').mockImplementation(() => {
       throw new Error('Scripted failure');
     });
@@ -116,7 +117,7 @@ describe('History', () => {
   });
 
   test('locks when the store reports a refund while it is open', async () => {
-    const { storedEntries } = await renderWithHistory(1);
+    const { storedEntries } = await renderAppWithHistory(1);
     screen.unmount();
     const app = await renderApp({ tier: 'free', latency: 'stalled' }, storedEntries);
     await pressControl('History');
@@ -154,13 +155,13 @@ describe('Compare', () => {
   const sensor = { name: 'Sensor', rloc16: PLUG_CHILD_RLOC16 };
 
   test('says that nothing changed', async () => {
-    await compareScans(createSmallHome(), createSmallHome());
+    await renderComparison(createSmallHome(), createSmallHome());
 
     expect(screen.getByText('Nothing changed')).toBeVisible();
   });
 
   test('notes that the scans are of different homes', async () => {
-    await compareScans(
+    await renderComparison(
       assignHome(createSmallHome(), 'Flat'),
       assignHome(createSmallHome(), 'Cabin'),
     );
@@ -169,7 +170,7 @@ describe('Compare', () => {
   });
 
   test('groups the changes under a heading for each kind', async () => {
-    await compareScans(
+    await renderComparison(
       createSmallHome({ ...sensor, attributes: createBattery(15, 'AA') }),
       createSmallHome({
         ...sensor,
@@ -186,7 +187,7 @@ describe('Compare', () => {
   });
 
   test('opens a removed device from the older scan', async () => {
-    await compareScans(createSmallHome(sensor), createSmallHome());
+    await renderComparison(createSmallHome(sensor), createSmallHome());
 
     await pressControl(/Sensor/);
 

@@ -5,24 +5,17 @@ import { createCapture } from '../../dev/homes/createCapture';
 import { assignHome } from '../../dev/homes/createDemoHome';
 import { createScenario } from '../../dev/homes/scenarios';
 import * as layoutModule from '../../src/mesh/layout/layoutGraph';
+import { createChainScript } from '../support/createChainScript';
+import { renderApp, renderScannedApp } from '../support/renderApp';
 import {
   advanceTime,
   openTab,
   pressControl,
   pressGraphNode,
   pressScan,
-  renderApp,
-  renderScannedApp,
-} from '../support/renderApp';
+} from '../support/userEvents';
 
-const capture = createCapture({
-  nodes: [
-    { name: 'Hub', rloc16: 0x0400, type: 'borderRouter' },
-    { name: 'Plug', rloc16: 0x1000 },
-    { name: 'Sensor', rloc16: 0x1001 },
-  ],
-  routerLinks: [[0x0400, 0x1000, 2]],
-});
+const capture = createCapture(createChainScript({ linkQualities: [2] }));
 
 describe('a running scan', () => {
   test('shows how many accessories it has read', async () => {
@@ -74,11 +67,11 @@ describe('a running scan', () => {
   });
 
   test('stops in the background, and says why when the app returns', async () => {
-    const { services } = await renderScannedApp({ capture, latency: 'stalled' });
+    const { enterAppState } = await renderScannedApp({ capture, latency: 'stalled' });
 
-    await services.phone.enterAppState('background');
+    await enterAppState('background');
     await advanceTime(60_000);
-    await services.phone.enterAppState('active');
+    await enterAppState('active');
 
     expect(screen.getByText('No scan yet')).toBeVisible();
     expect(screen.getByText('The scan stopped because you left Meshglass.')).toBeOnTheScreen();

@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { createSmallHome } from '../support/createSmallHome';
-import { openMenuItem, pressControl, renderApp, renderScannedApp } from '../support/renderApp';
+import { renderApp, renderScannedApp } from '../support/renderApp';
+import { openMenuItem, pressControl } from '../support/userEvents';
 
 const BUY_LABEL = 'Buy for $6.99';
 

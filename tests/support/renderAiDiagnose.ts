@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import { FAKE_API_KEYS } from '../../dev/fakes/fakeApiKeys';
 import { createCapture } from '../../dev/homes/createCapture';
-import { openMenuItem, pressBack, pressControl, renderScannedApp } from './renderApp';
+import { renderScannedApp } from './renderApp';
+import { openMenuItem, pressBack, pressControl, typeText } from './userEvents';
 
 const WEAK_LINK_HOME = createCapture({
   nodes: [
@@ -13,7 +13,7 @@ const WEAK_LINK_HOME = createCapture({
 
 /** Types `text` into the open key dialog and presses Save. */
 export async function submitApiKey(text) {
-  fireEvent.changeText(screen.getByLabelText('API key'), text);
+  typeText('API key', text);
   await pressControl('Save');
 }
 

@@ -9,7 +9,7 @@ export const SIMULATED_CAPTURE_NAMES = readdirSync(CAPTURE_DIRECTORY)
   .filter((fileName) => fileName.endsWith('.capture.json'))
   .map((fileName) => path.basename(fileName, '.capture.json'));
 
-export function readTruth(name) {
+export function readGroundTruth(name) {
   return JSON.parse(readFileSync(path.join(CAPTURE_DIRECTORY, `${name}.truth.json`), 'utf8'));
 }
 

@@ -1,11 +1,11 @@
-import { EMPTY_DEVICE } from '../emptyDevice';
+import { createDevice } from '../../../tests/support/createDevice';
 import { AliasIndex } from './AliasIndex';
 
 const aliases = new AliasIndex({
   devices: [
-    { ...EMPTY_DEVICE, deviceKey: 'a', name: 'Lamp' },
-    { ...EMPTY_DEVICE, deviceKey: 'b', name: 'Child 0x1049', nickname: 'Hall sensor' },
-    { ...EMPTY_DEVICE, deviceKey: 'c', name: 'node-1 $&' },
+    createDevice('Lamp'),
+    createDevice('Child 0x1049', { nickname: 'Hall sensor' }),
+    createDevice('node-1 $&'),
   ],
   partitions: [{ extPanId: 'd4b1f03a77c24f2a', networkName: 'Home-4f2a' }],
 });

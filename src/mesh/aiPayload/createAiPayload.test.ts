@@ -1,8 +1,8 @@
 import { range } from 'es-toolkit/math';
-import { createCapture } from '../../../dev/homes/createCapture';
 import { createDemoHome, createEarlierDemoHome } from '../../../dev/homes/createDemoHome';
 import { createOversizedHome } from '../../../dev/homes/createOversizedHome';
 import { scanCapture } from '../../../dev/replay/scanCapture';
+import { scanScript } from '../../../tests/support/scanScript';
 import {
   scanSimulatedCapture,
   SIMULATED_CAPTURE_NAMES,
@@ -20,7 +20,7 @@ const TEXT_FIELDS = [
 ];
 
 /** Sorted by name, these become node-1, node-2 and node-3. */
-const SMALL_HOME = {
+const MESH_SCRIPT = {
   nodes: [
     { name: 'Lamp', room: 'Hall', rloc16: 0x0400 },
     { name: 'Plug', rloc16: 0x0800 },
@@ -43,14 +43,14 @@ function markTextFields(snapshot) {
 
 /** Adds 1,000 copies of the healthy child, then changes the original. */
 async function scanHomeWithManyChildren(childChanges = {}) {
-  const snapshot = await scanCapture(createCapture(SMALL_HOME));
+  const snapshot = await scanScript(MESH_SCRIPT);
   const [lamp, plug, child] = snapshot.devices;
   const copies = range(1000).map((index) => ({ ...child, deviceKey: `copy-${index}` }));
   return { ...snapshot, devices: [lamp, plug, { ...child, ...childChanges }, ...copies] };
 }
 
 test('describes the topology with aliases', async () => {
-  const payload = createSentPayload(await scanCapture(createCapture(SMALL_HOME)));
+  const payload = createSentPayload(await scanScript(MESH_SCRIPT));
 
   expect(payload).toMatchObject({
     trimmed: [],
@@ -70,7 +70,7 @@ test('describes the topology with aliases', async () => {
 });
 
 test('keeps a value of 0 and omits an unknown one', async () => {
-  const snapshot = await scanCapture(createCapture(SMALL_HOME));
+  const snapshot = await scanScript(MESH_SCRIPT);
   snapshot.devices[2].batteryPercent = 0;
 
   const { nodes } = createSentPayload(snapshot);
@@ -132,7 +132,7 @@ test.each([false, true])(
 );
 
 test('trims only neighbor tables when that is enough', async () => {
-  const snapshot = await scanCapture(createCapture(SMALL_HOME));
+  const snapshot = await scanScript(MESH_SCRIPT);
   const [lamp] = snapshot.devices;
   lamp.neighbors = Array(3000).fill(lamp.neighbors[0]);
 
@@ -177,7 +177,7 @@ test('does not trim a child that is a weak point', async () => {
 });
 
 test('measures the limit in UTF-8 bytes, not characters', async () => {
-  const snapshot = await scanCapture(createCapture(SMALL_HOME));
+  const snapshot = await scanScript(MESH_SCRIPT);
   snapshot.devices[0].name = '灯'.repeat(34_000);
 
   expect(() => createSentPayload(snapshot, true)).toThrow(PayloadTooLargeError);

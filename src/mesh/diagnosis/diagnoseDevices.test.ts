@@ -1,22 +1,15 @@
 import { analyzeMesh } from '../../../tests/support/analyzeMesh';
-import { createNeighborRow } from '../../../tests/support/scriptedMesh';
+import { createChainScript, HUB } from '../../../tests/support/createChainScript';
+import { createNeighborRow } from '../../../tests/support/threadAttributes';
 
 const SECONDS_PER_DAY = 86_400;
 
 /** Hub (border router) - Plug (router) - Sensor (sleepy child), and Lamp (router) on the hub. */
 function createHome({ sensor = {}, plug = {}, lamp = {}, plugQuality = 3, extraNodes = [] } = {}) {
+  const { nodes, routerLinks } = createChainScript({ plug, sensor, linkQualities: [plugQuality] });
   return {
-    nodes: [
-      { name: 'Hub', rloc16: 0x0400, type: 'borderRouter' },
-      { name: 'Plug', rloc16: 0x0800, ...plug },
-      { name: 'Lamp', rloc16: 0x0c00, ...lamp },
-      { name: 'Sensor', rloc16: 0x0801, ...sensor },
-      ...extraNodes,
-    ],
-    routerLinks: [
-      [0x0400, 0x0800, plugQuality],
-      [0x0400, 0x0c00, 3],
-    ],
+    nodes: [...nodes, { name: 'Lamp', rloc16: 0x0c00, ...lamp }, ...extraNodes],
+    routerLinks: [...routerLinks, [HUB.rloc16, 0x0c00, 3]],
   };
 }
 

@@ -1,11 +1,9 @@
 import { analyzeMesh } from '../../../tests/support/analyzeMesh';
-import { findDevice } from '../../../tests/support/scriptedMesh';
+import { HUB, PLUG, SENSOR } from '../../../tests/support/createChainScript';
+import { findDevice } from '../../../tests/support/snapshotQueries';
 import { findLikelyPath } from './findLikelyPath';
 
-const HUB = { name: 'Hub', rloc16: 0x0400, type: 'borderRouter' };
-const PLUG = { name: 'Plug', rloc16: 0x0800 };
 const LAMP = { name: 'Lamp', rloc16: 0x0c00 };
-const SENSOR = { name: 'Sensor', rloc16: 0x0801 };
 
 /** A link quality above 3 decodes as unknown. */
 const UNKNOWN_QUALITY = 200;
@@ -21,21 +19,21 @@ async function findPath(deviceName, script) {
 }
 
 test.each([
-  { direct: 3, detour: [3, 3], expected: ['Plug', 'Hub'] },
-  { direct: 2, detour: [3, 2], expected: ['Plug', 'Hub'] },
-  { direct: UNKNOWN_QUALITY, detour: [3, 2], expected: ['Plug', 'Hub'] },
-  { direct: 1, detour: [3, 2], expected: ['Plug', 'Lamp', 'Hub'] },
-  { direct: 1, detour: [3, 1], expected: ['Plug', 'Hub'] },
-  { direct: 0, detour: [1, 1], expected: ['Plug', 'Lamp', 'Hub'] },
+  { direct: 3, indirect: [3, 3], expected: ['Plug', 'Hub'] },
+  { direct: 2, indirect: [3, 2], expected: ['Plug', 'Hub'] },
+  { direct: UNKNOWN_QUALITY, indirect: [3, 2], expected: ['Plug', 'Hub'] },
+  { direct: 1, indirect: [3, 2], expected: ['Plug', 'Lamp', 'Hub'] },
+  { direct: 1, indirect: [3, 1], expected: ['Plug', 'Hub'] },
+  { direct: 0, indirect: [1, 1], expected: ['Plug', 'Lamp', 'Hub'] },
 ])(
-  'takes $expected given a direct link of quality $direct and a detour of $detour',
-  async ({ direct, detour, expected }) => {
+  'takes $expected given a direct link of quality $direct and an indirect route of $indirect',
+  async ({ direct, indirect, expected }) => {
     const path = await findPath('Sensor', {
       nodes: [HUB, PLUG, LAMP, SENSOR],
       routerLinks: [
         [PLUG.rloc16, HUB.rloc16, direct],
-        [PLUG.rloc16, LAMP.rloc16, detour[0]],
-        [LAMP.rloc16, HUB.rloc16, detour[1]],
+        [PLUG.rloc16, LAMP.rloc16, indirect[0]],
+        [LAMP.rloc16, HUB.rloc16, indirect[1]],
       ],
     });
 

@@ -1,7 +1,7 @@
 import { mergeCaptures } from '../../../dev/homes/Capture';
 import { createCapture } from '../../../dev/homes/createCapture';
 import { scanCapture } from '../../../dev/replay/scanCapture';
-import { getNames } from '../../../tests/support/analyzeMesh';
+import { getNames } from '../../../tests/support/snapshotQueries';
 import { findNetworkNotices } from './findNetworkNotices';
 
 function createPartition(room, identifiers = {}) {

@@ -1,6 +1,6 @@
-import { analyzeMesh, getNames } from '../../../tests/support/analyzeMesh';
-import { findDevice } from '../../../tests/support/scriptedMesh';
+import { analyzeMesh } from '../../../tests/support/analyzeMesh';
 import { scanSimulatedCapture } from '../../../tests/support/simulatedCaptures';
+import { findDevice, getNames } from '../../../tests/support/snapshotQueries';
 import { analyzeSnapshot } from './analyzeSnapshot';
 import { findOutageImpact } from './findOutageImpact';
 

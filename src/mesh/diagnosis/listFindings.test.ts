@@ -1,22 +1,13 @@
 import { analyzeMesh } from '../../../tests/support/analyzeMesh';
+import { createChainScript, HUB, PLUG } from '../../../tests/support/createChainScript';
 import { scanSimulatedCapture } from '../../../tests/support/simulatedCaptures';
 import { analyzeSnapshot } from './analyzeSnapshot';
 import { countFindings } from './Findings';
 
-const HUB = { name: 'Hub', rloc16: 0x0400, type: 'borderRouter' };
-const PLUG = { name: 'Plug', rloc16: 0x0800 };
 const LAMP = { name: 'Lamp', rloc16: 0x0c00 };
-const SENSOR = { name: 'Sensor', rloc16: 0x0801 };
-
-function createHome({ sensor = {}, linkQualities = [3, 3] } = {}) {
-  return {
-    nodes: [HUB, PLUG, { ...SENSOR, ...sensor }],
-    routerLinks: [[HUB.rloc16, PLUG.rloc16, ...linkQualities]],
-  };
-}
 
 test('names the devices behind a weak link in its weak point and nowhere else', async () => {
-  const { findings } = await analyzeMesh(createHome({ linkQualities: [1, 1] }));
+  const { findings } = await analyzeMesh(createChainScript({ linkQualities: [1, 1] }));
 
   expect(findings).toMatchObject({
     weakPoints: [
@@ -45,7 +36,7 @@ test('counts no dependent device when a second weak link is another path', async
 });
 
 test('lists a hop that is weak in one direction once, with the devices behind it', async () => {
-  const { findings } = await analyzeMesh(createHome({ linkQualities: [3, 1] }));
+  const { findings } = await analyzeMesh(createChainScript({ linkQualities: [3, 1] }));
 
   expect(findings).toMatchObject({
     weakPoints: [],
@@ -70,7 +61,7 @@ test('lists a redundant weak link without counting it', async () => {
 test('lists a high error rate as a weak point only', async () => {
   const sensor = { attributes: { '0/53/25': 1000, '0/53/26': 900 } };
 
-  const { findings } = await analyzeMesh(createHome({ sensor }));
+  const { findings } = await analyzeMesh(createChainScript({ sensor }));
 
   expect(findings).toMatchObject({
     weakPoints: [{ weakPoint: { reason: 'highErrorRate' } }],
@@ -83,8 +74,8 @@ test.each([
   ['unreachable', 'unreachable', 1],
 ])('gives a sleepy device that is %s (%s) %i findings', async (_state, status, expectedCount) => {
   const { findings } = await analyzeMesh(
-    createHome(),
-    createHome({ sensor: { status, rloc16: 0xf001 } }),
+    createChainScript(),
+    createChainScript({ sensor: { status, rloc16: 0xf001 } }),
   );
 
   expect(findings.unanswered).toHaveLength(expectedCount);
@@ -94,7 +85,7 @@ test.each([
   [{ '0/51/5': [2], '0/51/6': [3] }, ['Sensor']],
   [{ '0/53/62': [0, 0, 0, 0] }, []],
 ])('given the fault lists %j, lists %j as reporting faults', async (attributes, expected) => {
-  const { findings } = await analyzeMesh(createHome({ sensor: { attributes } }));
+  const { findings } = await analyzeMesh(createChainScript({ sensor: { attributes } }));
 
   expect(findings.faults.map(({ device }) => device.name)).toEqual(expected);
 });

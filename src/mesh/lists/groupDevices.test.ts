@@ -1,5 +1,5 @@
-import { getNames } from '../../../tests/support/analyzeMesh';
 import { createDevice } from '../../../tests/support/createDevice';
+import { getNames } from '../../../tests/support/snapshotQueries';
 import { groupDevices } from './groupDevices';
 
 test('orders the groups from never answered to other mesh nodes, and omits empty ones', () => {

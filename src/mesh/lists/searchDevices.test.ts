@@ -1,5 +1,5 @@
-import { getNames } from '../../../tests/support/analyzeMesh';
 import { createDevice } from '../../../tests/support/createDevice';
+import { getNames } from '../../../tests/support/snapshotQueries';
 import { searchDevices } from './searchDevices';
 
 const DEVICES = [

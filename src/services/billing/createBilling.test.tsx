@@ -1,69 +1,15 @@
-import { EventEmitter } from 'node:events';
-import { Platform } from 'react-native';
+import {
+  createPurchase,
+  emitEventOnRequest,
+  iapEvents,
+  iapModule,
+  resetIapModule,
+} from '../../../tests/support/fakeIapModule';
 import { createBilling } from './createBilling';
 
-// The JavaScript of expo-iap runs unchanged, which needs the React Native preset. Only its native
-// module is a stand-in.
-const events = new EventEmitter();
-const store = {
-  addListener: (name, listener) => {
-    events.on(name, listener);
-    return { remove: () => events.off(name, listener) };
-  },
-  initConnection: jest.fn(),
-  fetchProducts: jest.fn(),
-  getAvailableItems: jest.fn(),
-  requestPurchase: jest.fn(),
-  finishTransaction: jest.fn(),
-  acknowledgePurchaseAndroid: jest.fn(),
-  syncIOS: jest.fn(),
-};
-globalThis.expo.modules.ExpoIap = store;
-
-let transactionCount = 0;
-
-/** Each purchase has a new ID, because expo-iap remembers the transactions that it has delivered. */
-function createPurchase(fields = {}) {
-  transactionCount += 1;
-  const id = `transaction-${transactionCount}`;
-  return {
-    id,
-    transactionId: id,
-    productId: 'meshglass_pro',
-    purchaseState: 'purchased',
-    purchaseToken: 'token',
-    store: Platform.OS === 'ios' ? 'apple' : 'google',
-    transactionDate: 1,
-    quantity: 1,
-    isAutoRenewing: false,
-    ...fields,
-  };
-}
-
-/** Resets the store to one that is reachable, lists Pro and has no purchase. */
 function setUpBilling({ platform = 'ios', isOnline = true } = {}) {
-  Platform.OS = platform;
-  events.removeAllListeners();
-  const results = {
-    initConnection: true,
-    fetchProducts: [{ id: 'meshglass_pro', platform, displayPrice: '6,99 €' }],
-    getAvailableItems: [],
-    requestPurchase: null,
-    finishTransaction: true,
-    acknowledgePurchaseAndroid: true,
-    syncIOS: true,
-  };
-  for (const [name, result] of Object.entries(results)) {
-    store[name].mockReset().mockResolvedValue(result);
-  }
+  resetIapModule(platform);
   return createBilling(async () => isOnline);
-}
-
-function emitOnRequest(name, payload) {
-  store.requestPurchase.mockImplementation(async () => {
-    setTimeout(() => events.emit(name, payload));
-    return null;
-  });
 }
 
 describe('connection', () => {
@@ -73,12 +19,12 @@ describe('connection', () => {
     await Promise.all([billing.getProduct(), billing.isEntitled()]);
     await billing.restore();
 
-    expect(store.initConnection).toHaveBeenCalledTimes(1);
+    expect(iapModule.initConnection).toHaveBeenCalledTimes(1);
   });
 
   test('connects again after initConnection resolved to false', async () => {
     const billing = setUpBilling();
-    store.initConnection.mockResolvedValueOnce(false);
+    iapModule.initConnection.mockResolvedValueOnce(false);
 
     await expect(billing.isEntitled()).rejects.toThrow('isConnected=false');
     await expect(billing.isEntitled()).resolves.toBe(false);
@@ -92,7 +38,7 @@ describe('getProduct', () => {
 
   test('rejects when the store does not list the product', async () => {
     const billing = setUpBilling();
-    store.fetchProducts.mockResolvedValue([]);
+    iapModule.fetchProducts.mockResolvedValue([]);
 
     await expect(billing.getProduct()).rejects.toThrow('productId=meshglass_pro');
   });
@@ -105,7 +51,7 @@ describe('buy', () => {
     ['unknown', 'pending'],
   ])('resolves an update with purchaseState=%s to %s', async (purchaseState, expectedOutcome) => {
     const billing = setUpBilling();
-    emitOnRequest('purchase-updated', createPurchase({ purchaseState }));
+    emitEventOnRequest('purchase-updated', createPurchase({ purchaseState }));
 
     await expect(billing.buy()).resolves.toBe(expectedOutcome);
   });
@@ -116,14 +62,14 @@ describe('buy', () => {
     ['pending', 'pending'],
   ])('resolves the error event %s to %s', async (code, expectedOutcome) => {
     const billing = setUpBilling();
-    emitOnRequest('purchase-error', { code });
+    emitEventOnRequest('purchase-error', { code });
 
     await expect(billing.buy()).resolves.toBe(expectedOutcome);
   });
 
   test('resolves a request that rejects with user-cancelled to cancelled', async () => {
     const billing = setUpBilling();
-    store.requestPurchase.mockRejectedValue({ code: 'user-cancelled' });
+    iapModule.requestPurchase.mockRejectedValue({ code: 'user-cancelled' });
 
     await expect(billing.buy()).resolves.toBe('cancelled');
   });
@@ -132,8 +78,8 @@ describe('buy', () => {
     'resolves already-owned to the state of the owned order: %s',
     async (purchaseState) => {
       const billing = setUpBilling({ platform: 'android' });
-      store.getAvailableItems.mockResolvedValue([createPurchase({ purchaseState })]);
-      emitOnRequest('purchase-error', { code: 'already-owned' });
+      iapModule.getAvailableItems.mockResolvedValue([createPurchase({ purchaseState })]);
+      emitEventOnRequest('purchase-error', { code: 'already-owned' });
 
       await expect(billing.buy()).resolves.toBe(purchaseState);
     },
@@ -141,17 +87,25 @@ describe('buy', () => {
 
   test('resolves when only the result of the request carries the transaction', async () => {
     const billing = setUpBilling();
-    store.requestPurchase.mockResolvedValue(createPurchase());
+    iapModule.requestPurchase.mockResolvedValue(createPurchase());
 
     await expect(billing.buy()).resolves.toBe('purchased');
   });
 
-  test('rejects on a network error and removes its listeners', async () => {
+  test('rejects on a network error', async () => {
     const billing = setUpBilling();
-    emitOnRequest('purchase-error', { code: 'network-error' });
+    emitEventOnRequest('purchase-error', { code: 'network-error' });
 
     await expect(billing.buy()).rejects.toThrow('code=network-error');
-    expect(events.eventNames()).toEqual([]);
+  });
+
+  test('removes its listeners once it settles', async () => {
+    const billing = setUpBilling();
+    emitEventOnRequest('purchase-error', { code: 'network-error' });
+
+    await billing.buy().catch(() => undefined);
+
+    expect(iapEvents.eventNames()).toEqual([]);
   });
 });
 
@@ -163,15 +117,15 @@ describe('isEntitled', () => {
     [{ revocationDateIOS: 1_799_400_000_000 }, false],
   ])('resolves an owned purchase with %j to %s', async (fields, expectedResult) => {
     const billing = setUpBilling();
-    store.getAvailableItems.mockResolvedValue([createPurchase(fields)]);
+    iapModule.getAvailableItems.mockResolvedValue([createPurchase(fields)]);
 
     await expect(billing.isEntitled()).resolves.toBe(expectedResult);
   });
 
   test('accepts a cached purchase while offline', async () => {
     const billing = setUpBilling({ isOnline: false });
-    store.getAvailableItems.mockResolvedValue([createPurchase()]);
-    store.finishTransaction.mockRejectedValue({ code: 'network-error' });
+    iapModule.getAvailableItems.mockResolvedValue([createPurchase()]);
+    iapModule.finishTransaction.mockRejectedValue({ code: 'network-error' });
 
     await expect(billing.isEntitled()).resolves.toBe(true);
   });
@@ -182,7 +136,7 @@ describe('isEntitled', () => {
 
   test('rejects an empty result on a network that does not reach the store', async () => {
     const billing = setUpBilling();
-    store.fetchProducts.mockRejectedValue({ code: 'network-error' });
+    iapModule.fetchProducts.mockRejectedValue({ code: 'network-error' });
 
     await expect(billing.isEntitled()).rejects.toMatchObject({ code: 'network-error' });
   });
@@ -194,11 +148,11 @@ describe('isEntitled', () => {
     'acknowledges an order with isAcknowledgedAndroid=%s with the calls %j',
     async (isAcknowledgedAndroid, expectedCalls) => {
       const billing = setUpBilling({ platform: 'android' });
-      store.getAvailableItems.mockResolvedValue([createPurchase({ isAcknowledgedAndroid })]);
+      iapModule.getAvailableItems.mockResolvedValue([createPurchase({ isAcknowledgedAndroid })]);
 
       await billing.isEntitled();
 
-      expect(store.acknowledgePurchaseAndroid.mock.calls).toEqual(expectedCalls);
+      expect(iapModule.acknowledgePurchaseAndroid.mock.calls).toEqual(expectedCalls);
     },
   );
 
@@ -207,15 +161,15 @@ describe('isEntitled', () => {
 
     await billing.isEntitled();
 
-    expect(store.syncIOS).not.toHaveBeenCalled();
+    expect(iapModule.syncIOS).not.toHaveBeenCalled();
   });
 });
 
 describe('restore', () => {
   test('finds a purchase that appears after the sync', async () => {
     const billing = setUpBilling();
-    store.syncIOS.mockImplementation(async () => {
-      store.getAvailableItems.mockResolvedValue([createPurchase()]);
+    iapModule.syncIOS.mockImplementation(async () => {
+      iapModule.getAvailableItems.mockResolvedValue([createPurchase()]);
       return true;
     });
 
@@ -228,7 +182,7 @@ describe('restore', () => {
 
   test('rejects when the sync fails', async () => {
     const billing = setUpBilling();
-    store.syncIOS.mockResolvedValue(false);
+    iapModule.syncIOS.mockResolvedValue(false);
 
     await expect(billing.restore()).rejects.toMatchObject({ code: 'sync-error' });
   });
@@ -241,10 +195,10 @@ describe('onPurchase', () => {
     const purchase = createPurchase();
     billing.onPurchase(listener);
 
-    events.emit('purchase-updated', purchase);
+    iapEvents.emit('purchase-updated', purchase);
 
     expect(listener).toHaveBeenCalledTimes(1);
-    expect(store.finishTransaction).toHaveBeenCalledWith(purchase, false);
+    expect(iapModule.finishTransaction).toHaveBeenCalledWith(purchase, false);
   });
 
   test.each([
@@ -256,7 +210,7 @@ describe('onPurchase', () => {
     const listener = jest.fn();
     billing.onPurchase(listener);
 
-    events.emit('purchase-updated', createPurchase(fields));
+    iapEvents.emit('purchase-updated', createPurchase(fields));
 
     expect(listener).not.toHaveBeenCalled();
   });

@@ -47,7 +47,7 @@ test('keeps the key when the stored install ID is corrupt', async () => {
   expect(await repository.readSecret()).toEqual(SECRET);
 });
 
-test('keeps the earlier key when a replacement meets a full disk', async () => {
+test('keeps the earlier key when a replacement fails on a full disk', async () => {
   const { repository, storage } = await createRepositoryWithSecret();
   jest.spyOn(storage, 'setItem').mockRejectedValue(new Error('Disk full'));
 

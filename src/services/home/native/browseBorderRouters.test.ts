@@ -2,7 +2,7 @@ import { browseBorderRouters } from './browseBorderRouters';
 
 const HUB = { serviceName: 'Hub', txt: { sb: '000001b1' } };
 
-const browseWith = (browse) => browseBorderRouters({ browseBorderRouters: browse }, 3000);
+const browseServices = (browse) => browseBorderRouters({ browseBorderRouters: browse }, 3000);
 
 test('browses again after a denial, which the first permission prompt can cause', async () => {
   const browse = jest
@@ -10,7 +10,7 @@ test('browses again after a denial, which the first permission prompt can cause'
     .mockRejectedValueOnce({ code: 'permissionDenied' })
     .mockResolvedValueOnce([HUB]);
 
-  expect(await browseWith(browse)).toEqual([HUB]);
+  expect(await browseServices(browse)).toEqual([HUB]);
 });
 
 test.each([
@@ -19,16 +19,16 @@ test.each([
 ])('rejects with %s after %i attempt(s)', async (code, attemptCount) => {
   const browse = jest.fn().mockRejectedValue({ code });
 
-  await expect(browseWith(browse)).rejects.toMatchObject({ code });
+  await expect(browseServices(browse)).rejects.toMatchObject({ code });
   expect(browse).toHaveBeenCalledTimes(attemptCount);
 });
 
 test('keeps the most complete record of a service that is reported twice', async () => {
-  expect(await browseWith(async () => [{ serviceName: 'Hub', txt: {} }, HUB])).toEqual([HUB]);
+  expect(await browseServices(async () => [{ serviceName: 'Hub', txt: {} }, HUB])).toEqual([HUB]);
 });
 
 test('converts TXT keys to lowercase', async () => {
-  const [{ txt }] = await browseWith(async () => [{ serviceName: 'Hub', txt: { NN: '41' } }]);
+  const [{ txt }] = await browseServices(async () => [{ serviceName: 'Hub', txt: { NN: '41' } }]);
 
   expect(txt).toEqual({ nn: '41' });
 });

@@ -3,7 +3,7 @@ import { createModuleTransport } from './createModuleTransport';
 const START_UP_ON_OFF = { endpointId: 1, clusterId: 6, attributeId: 0x4003 };
 const SET_UTC_TIME = { endpointId: 0, clusterId: 0x38, commandId: 0 };
 
-function invokeWithResponse(response) {
+function invokeCommandWithResponse(response) {
   const transport = createModuleTransport({ invokeCommand: async () => response });
   return transport.invokeCommand('a1', SET_UTC_TIME, {});
 }
@@ -36,7 +36,7 @@ test('sends the fields of a command as a structure', async () => {
 test('reports the Matter status and the cluster status of a refusal', async () => {
   const error = { code: 'refused', matterStatus: 0x01, clusterStatus: 2 };
 
-  await expect(invokeWithResponse({ error, entries: [] })).rejects.toMatchObject({
+  await expect(invokeCommandWithResponse({ error, entries: [] })).rejects.toMatchObject({
     code: 'refused',
     matterStatus: 0x01,
     clusterStatus: 2,
@@ -46,7 +46,7 @@ test('reports the Matter status and the cluster status of a refusal', async () =
 test('reports a refusal that arrives in an entry', async () => {
   const error = { code: 'refused', matterStatus: 0x87 };
 
-  await expect(invokeWithResponse({ entries: [{ error }] })).rejects.toMatchObject({
+  await expect(invokeCommandWithResponse({ entries: [{ error }] })).rejects.toMatchObject({
     code: 'refused',
     matterStatus: 0x87,
   });

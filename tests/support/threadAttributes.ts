@@ -1,32 +1,5 @@
-import { createCapture } from '../../dev/homes/createCapture';
 import { encodeUint64 } from '../../dev/homes/createTables';
 import { getScriptedAddress } from '../../dev/homes/MeshScript';
-import { scanCapture } from '../../dev/replay/scanCapture';
-
-export function scanScript(script, previous?) {
-  return scanCapture(createCapture(script), previous);
-}
-
-export function findDevice({ devices }, name) {
-  return devices.find((device) => device.name === name);
-}
-
-export function listNames({ devices }, isIncluded = (_device) => true) {
-  return devices
-    .filter(isIncluded)
-    .map(({ name }) => name)
-    .sort();
-}
-
-export function listLeaderNames(snapshot) {
-  return listNames(snapshot, ({ role }) => role === 'leader');
-}
-
-/** Describes each link as "first - second", with the names and the list sorted. */
-export function listLinkNames({ devices, links }) {
-  const getName = (deviceKey) => devices.find((device) => device.deviceKey === deviceKey).name;
-  return links.map(({ fromKey, toKey }) => [fromKey, toKey].map(getName).sort().join(' - ')).sort();
-}
 
 export function encodeOctets(hex) {
   return Buffer.from(hex, 'hex').toString('base64');

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { pressControl, pressScan, renderScannedApp } from './renderApp';
+import { renderScannedApp } from './renderApp';
+import { pressControl, pressScan } from './userEvents';
 
 /** Toggles the checkboxes of History, where index 0 is the newest scan. */
 export function selectScans(...rowIndexes) {
@@ -7,7 +8,7 @@ export function selectScans(...rowIndexes) {
 }
 
 /** Scans both captures as a Pro user, then opens Compare from History. */
-export async function compareScans(olderCapture, newerCapture) {
+export async function renderComparison(olderCapture, newerCapture) {
   const app = await renderScannedApp({ tier: 'pro', capture: olderCapture });
   await app.changeSettings({ capture: newerCapture });
   await pressScan();
