@@ -28,7 +28,12 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
-  { files: TEST_FILES, languageOptions: { globals: globals.jest } },
+  {
+    // tsc does not check tests, so ESLint reports their undefined identifiers.
+    files: TEST_FILES,
+    languageOptions: { globals: { ...globals.jest, ...globals.node } },
+    rules: { 'no-undef': 'error' },
+  },
   {
     files: ['**/*.{ts,tsx}'],
     ignores: TEST_FILES,

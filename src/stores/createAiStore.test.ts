@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { FAKE_API_KEYS } from '../../dev/fakes/fakeApiKeys';
+import { launchStores } from '../../tests/support/launchStores';
 import { readAiResults } from '../../tests/support/readAiResults';
 import { scanSimulatedCapture } from '../../tests/support/simulatedCaptures';
 import {
