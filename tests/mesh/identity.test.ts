@@ -150,6 +150,33 @@ describe('role and category', () => {
     ]);
   });
 
+  test('an accessory that says router is a child when its parent has just heard it', async () => {
+    const lamp = { name: 'Lamp', rloc16: 0x1001, attributes: { '0/53/1': 5 } };
+
+    const snapshot = await scanScript({ nodes: [PLUG, lamp] });
+
+    expect(snapshot.devices).toMatchObject([
+      { name: 'Lamp', role: 'reed', rloc16: 0x1001, parentRloc16: 0x1000 },
+      { name: 'Plug' },
+    ]);
+  });
+
+  test("a promoted router stays a router despite its former parent's row", async () => {
+    const neighbors = [createNeighborRow({ name: 'Lamp', rloc16: 0x1001, ageSec: 3 })];
+
+    const snapshot = await scanScript({
+      nodes: [
+        { ...PLUG, attributes: { '0/53/7': neighbors } },
+        { name: 'Lamp', rloc16: 0xa000 },
+      ],
+    });
+
+    expect(snapshot.devices).toMatchObject([
+      { name: 'Lamp', role: 'router', rloc16: 0xa000 },
+      { name: 'Plug' },
+    ]);
+  });
+
   test('a demoted router is a child when the most recent row says so', async () => {
     const neighbors = [
       createNeighborRow({ name: 'Other', rloc16: 0x2000, ageSec: 80 }),

@@ -7,6 +7,7 @@ import type { DeviceSnapshot, LastKnownState, Mesh, Partition } from '../model';
 import type { AccessoryReading } from '../readings';
 import { assignPartitions, type PartitionScope } from './assignPartitions';
 import { buildLinks } from './buildLinks';
+import { correctStaleRouterRoles } from './correctStaleRouterRoles';
 import { createThreadReports } from './createThreadReports';
 import { getAccessoryFields } from './getAccessoryFields';
 import { getNodeFields } from './getNodeFields';
@@ -56,7 +57,7 @@ export function buildMesh(input: MeshInput): Mesh {
     ({ extAddress, name }) => extAddress ?? name,
   );
 
-  const reports = createThreadReports(readings, lastKnownStates);
+  const reports = correctStaleRouterRoles(createThreadReports(readings, lastKnownStates));
   const observations = listObservations(reports);
   const observationIndex = indexObservations(observations);
   const assignment = assignPartitions(reports, records, observationIndex);
