@@ -44,6 +44,16 @@ describe('a running scan', () => {
     expect(screen.getByText('0 of 2 accessories read')).toBeVisible();
   });
 
+  test('stays stopped when the second tap of a double tap lands on Scan', async () => {
+    await renderScannedApp({ capture, latency: 'stalled' });
+    await advanceTime(1000);
+    await pressControl('Stop');
+
+    await pressScan();
+
+    expect(screen.queryByRole('button', { name: 'Stop' })).toBeNull();
+  });
+
   test('leaves the stored scan unchanged when it is stopped', async () => {
     const { changeSettings, storedEntries } = await renderScannedApp({ capture });
     const expectedEntries = new Map(storedEntries);

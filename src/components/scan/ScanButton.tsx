@@ -11,6 +11,11 @@ import { Touchable } from '../ui/Touchable';
 
 const DOUBLE_TAP_INTERVAL_MS = 400;
 
+/** Scan and Stop replace each other, so each receives the second tap of a double tap on the other. */
+function isDoubleTap(previousTapTimeMs: number): boolean {
+  return performance.now() - previousTapTimeMs <= DOUBLE_TAP_INTERVAL_MS;
+}
+
 function formatProgress(progress: ScanProgress | null): string {
   if (!progress) return 'Opening your home…';
   return `${progress.readCount} of ${formatAccessoryCount(progress.totalCount)} read`;
@@ -21,15 +26,18 @@ export function ScanButton({ style }: { style?: StyleProp<ViewStyle> }): ReactEl
   const { colors } = useTheme();
   const { isScanning, progress, startScan, stopScan } = useAppStore('scan', (state) => state);
   const startTimeMs = useRef(-Infinity);
+  const stopTimeMs = useRef(-Infinity);
 
   function handleScanPress(): void {
+    if (isDoubleTap(stopTimeMs.current)) return;
     startTimeMs.current = performance.now();
     void startScan();
   }
 
-  /** Stop appears where Scan was, so it receives the second tap of a double tap. */
   function handleStopPress(): void {
-    if (performance.now() - startTimeMs.current > DOUBLE_TAP_INTERVAL_MS) stopScan();
+    if (isDoubleTap(startTimeMs.current)) return;
+    stopTimeMs.current = performance.now();
+    stopScan();
   }
 
   if (!isScanning) {
