@@ -7,7 +7,7 @@ import { describeLayout, PHONE_GRAPH_SIZE } from '../../dev/replay/describeLayou
 import { scanCapture } from '../../dev/replay/scanCapture';
 import { analyzeSnapshot } from '../../src/mesh/diagnosis/analyzeSnapshot';
 import { findTappedNode } from '../../src/mesh/layout/findTappedNode';
-import { crossesSegment } from '../../src/mesh/layout/geometry';
+import { crossesSegment, findClosestPoint, getDistance } from '../../src/mesh/layout/geometry';
 import { layoutGraph } from '../../src/mesh/layout/layoutGraph';
 import { placeLabels } from '../../src/mesh/layout/placeLabels';
 import { getMaxZoom, zoomLayout } from '../../src/mesh/layout/zoomLayout';
@@ -146,4 +146,17 @@ test('only the links on likely paths are emphasized', async () => {
   expect(edges.filter(({ isEmphasized }) => isEmphasized).map(({ link }) => link.lqiIn)).toEqual([
     3, 3,
   ]);
+});
+
+test('no router link of a sparse mesh passes through a child', async () => {
+  const { nodes, edges } = createLayout(await scanCapture(createScenario('demo')));
+  const routerEdges = edges.filter(({ link }) => link.kind === 'routerRouter');
+
+  const crossedChildren = nodes
+    .filter(({ device }) => device.parentKey !== null)
+    .filter((child) =>
+      routerEdges.some((edge) => getDistance(findClosestPoint(edge, child), child) < child.radius),
+    );
+
+  expect(crossedChildren.map(({ device }) => device.name)).toEqual([]);
 });

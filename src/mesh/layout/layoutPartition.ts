@@ -13,6 +13,9 @@ import { relaxClusters } from './relaxClusters';
 const LABELLED_CLUSTER_RADIUS = 40;
 const INITIAL_INSET_FRACTION = 0.14;
 
+/** Above this count, router links cover the view and only the emphasized ones can be avoided. */
+const MAX_SPARSE_EDGE_COUNT = 16;
+
 export interface RouterSubtree {
   router: LayoutNode;
   children: LayoutNode[];
@@ -61,7 +64,8 @@ export function layoutPartition(
   placeRouters(content, region, nodeScale);
 
   const emphasizedEdges = content.routerEdges.filter(({ isEmphasized }) => isEmphasized);
-  const obstacles = new ObstacleIndex(region, emphasizedEdges);
+  const isSparse = content.routerEdges.length <= MAX_SPARSE_EDGE_COUNT;
+  const obstacles = new ObstacleIndex(region, isSparse ? content.routerEdges : emphasizedEdges);
   for (const { router } of subtrees) {
     if (!listNodeBoxes(router).every((box) => obstacles.isFree(box))) return false;
     obstacles.addNodes([router]);
