@@ -1,15 +1,13 @@
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useEffect, useMemo, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorRecovery } from './src/components/app/ErrorRecovery';
+import { ThemeProvider } from './src/components/app/ThemeProvider';
 import { FONT_ASSETS } from './src/constants/fontAssets';
-import { createPaperTheme } from './src/constants/libraryThemes';
 import { AppContext } from './src/hooks/AppContext';
-import { useTheme } from './src/hooks/useTheme';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import {
   NATIVE_SHEET_PRESENTATION,
@@ -27,8 +25,6 @@ export function App({
   services,
   sheets = NATIVE_SHEET_PRESENTATION,
 }: AppProps): ReactElement | null {
-  const theme = useTheme();
-  const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
   const [context] = useState(() => ({ services, stores: createStores(services) }));
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
 
@@ -46,11 +42,11 @@ export function App({
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <AppContext value={context}>
-          <PaperProvider theme={paperTheme}>
+          <ThemeProvider>
             <ErrorBoundary FallbackComponent={ErrorRecovery}>
               <RootNavigator sheets={sheets} />
             </ErrorBoundary>
-          </PaperProvider>
+          </ThemeProvider>
         </AppContext>
         <StatusBar style="light" />
       </SafeAreaProvider>

@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import { createElement, type ReactElement, use } from 'react';
 import { Platform } from 'react-native';
 import { App } from '../App';
+import { ThemeProvider } from '../src/components/app/ThemeProvider';
 import { createPhone } from '../src/services/createPhone';
 import { shareJsonFile } from '../src/services/shareJsonFile';
 import { createFakeServices } from './fakes/createFakeServices';
@@ -40,7 +41,8 @@ const app = createElement(App, {
 
 function DevApp(): ReactElement {
   use(tierRestoration);
-  return devGlobals.initialFakeSettings ? app : createElement(DevFrame, { settings, app });
+  if (devGlobals.initialFakeSettings) return app;
+  return createElement(ThemeProvider, null, createElement(DevFrame, { settings, app }));
 }
 
 if (isBrowser) preventClickAfterGraphTap();

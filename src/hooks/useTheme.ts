@@ -1,6 +1,8 @@
-import { useColorScheme } from 'react-native';
-import { DARK_THEME, LIGHT_THEME, type Theme } from '../constants/theme';
+import { createContext, use } from 'react';
+import { LIGHT_THEME, type Theme } from '../constants/theme';
+
+export const ThemeContext = createContext(LIGHT_THEME);
 
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  return use(ThemeContext);
 }
