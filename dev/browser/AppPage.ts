@@ -35,7 +35,9 @@ export class AppPage {
   }
 
   async fillField(label: string | RegExp, text: string): Promise<void> {
-    await this.page.getByLabel(label, { exact: true }).and(this.page.locator('input')).fill(text);
+    const field = this.page.getByLabel(label, { exact: true }).and(this.page.locator('input'));
+    await field.tap();
+    await field.fill(text);
   }
 
   async waitForText(text: string | RegExp): Promise<void> {

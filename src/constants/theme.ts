@@ -20,6 +20,7 @@ const LIGHT_COLORS = {
   secondaryText: '#566672',
   divider: '#E1E7EA',
   outline: '#8797A1',
+  switchThumb: '#FFFFFF',
   leaderBadge: '#F5B82E',
   onLeaderBadge: '#4A3200',
   labelBackground: '#F1F4F5D9',

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Switch } from 'react-native-paper';
+import { useTheme } from '../../hooks/useTheme';
 import { Touchable } from './Touchable';
 
 interface SwitchControlProps {
@@ -17,7 +18,16 @@ interface SwitchControlProps {
 /** A switch inside a touch target, because a switch alone is under the minimum touch size. */
 export function SwitchControl(props: SwitchControlProps): ReactElement {
   const { label, hint, isOn, onChange, isDisabled = false, style, renderContent } = props;
-  const switchElement = <Switch value={isOn} disabled={isDisabled} />;
+  const { colors } = useTheme();
+  const switchElement = (
+    <Switch
+      value={isOn}
+      disabled={isDisabled}
+      trackColor={{ false: colors.outline, true: colors.primary }}
+      color={colors.switchThumb}
+      thumbColor={colors.switchThumb}
+    />
+  );
   return (
     <Touchable
       role="switch"

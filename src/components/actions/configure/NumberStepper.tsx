@@ -85,6 +85,7 @@ export function NumberStepper(props: NumberStepperProps): ReactElement {
         returnKeyType="done"
         autoCorrect={false}
         selectTextOnFocus
+        selectionColor={colors.primary}
         maxLength={MAX_TEXT_LENGTH}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={[styles.input, { color: colors.text }]}
