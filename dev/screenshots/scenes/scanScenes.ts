@@ -1,3 +1,4 @@
+import type { AppPage } from '../../browser/AppPage';
 import type { FakeSettings } from '../../fakes/FakeSettings';
 import { createScenario } from '../../homes/scenarios';
 import type { Scene } from '../Scene';
@@ -8,6 +9,14 @@ const FAILURE_SETTINGS: Record<string, Partial<FakeSettings>> = {
   android: { homeAccess: 'platformUnsupported', capture: createScenario('two-networks') },
   'home-unavailable': { homeAccess: 'homeUnavailable', discovery: 'permissionDenied' },
 };
+
+/** Longer than the interval in which Scan ignores a tap as the second of a double tap on Stop. */
+const RESCAN_DELAY_MS = 500;
+
+async function stopScan(app: AppPage): Promise<void> {
+  await app.tapControl('Stop');
+  await app.page.waitForTimeout(RESCAN_DELAY_MS);
+}
 
 export const SCAN_SCENES: Scene[] = [
   {
@@ -20,13 +29,13 @@ export const SCAN_SCENES: Scene[] = [
       await app.waitForText(/^[12]\d of \d+ accessories read/);
       await app.changeSettings({ latency: 'stalled' });
       await takeScreenshot('first-progress');
-      await app.tapControl('Stop');
+      await stopScan(app);
       await app.changeSettings({ latency: 'instant' });
       await app.runScan('two-homes');
       await app.changeSettings({ latency: 'stalled' });
       await app.tapControl('Scan');
       await takeScreenshot('progress');
-      await app.tapControl('Stop');
+      await stopScan(app);
       await app.changeSettings({ latency: 'instant', network: 'cellular' });
       await app.runScan();
       await takeScreenshot('blocked');
