@@ -160,3 +160,15 @@ test('no router link of a sparse mesh passes through a child', async () => {
 
   expect(crossedChildren.map(({ device }) => device.name)).toEqual([]);
 });
+
+test('a label that is shortened at fit is whole at the greatest zoom', async () => {
+  const analysis = analyzeSnapshot(await scanSimulatedCapture('family-home'));
+  const layout = layoutGraph(analysis, { width: 320, height: 280 });
+  const listShortenedLines = (zoom) =>
+    placeLabels(zoomLayout(layout, zoom))
+      .flatMap(({ lines }) => lines)
+      .filter((line) => line.endsWith('…'));
+
+  expect(listShortenedLines(1)).not.toEqual([]);
+  expect(listShortenedLines(getMaxZoom(layout))).toEqual([]);
+});

@@ -37,16 +37,16 @@ interface LabelFormat {
   prefersTwoLines?: boolean;
 }
 
-const DEFAULT_MAX_WIDTH = 98;
+export const MAX_LABEL_WIDTH = 98;
 const OPTIONAL_FORMATS: LabelFormat[] = [
-  { maxWidth: DEFAULT_MAX_WIDTH, clearance: 6 },
-  { maxWidth: DEFAULT_MAX_WIDTH, clearance: 6, prefersTwoLines: true },
+  { maxWidth: MAX_LABEL_WIDTH, clearance: 6 },
+  { maxWidth: MAX_LABEL_WIDTH, clearance: 6, prefersTwoLines: true },
 ];
 
 /** A label that must be shown gives up clearance, and then part of its text. */
 const REQUIRED_FORMATS: LabelFormat[] = [
-  { maxWidth: DEFAULT_MAX_WIDTH, clearance: 12 },
-  { maxWidth: DEFAULT_MAX_WIDTH, clearance: 4 },
+  { maxWidth: MAX_LABEL_WIDTH, clearance: 12 },
+  { maxWidth: MAX_LABEL_WIDTH, clearance: 4 },
   { maxWidth: 76, clearance: 2 },
   { maxWidth: 56, clearance: 1 },
   { maxWidth: 40, clearance: 0 },
@@ -109,7 +109,7 @@ function orderDirections(avoidedAngle: number): Point[] {
 export function findLabelPlacement(
   node: LayoutNode,
   obstacles: ObstacleIndex,
-  { isRequired, avoidedAngle, maxWidth = DEFAULT_MAX_WIDTH }: PlacementOptions,
+  { isRequired, avoidedAngle, maxWidth = MAX_LABEL_WIDTH }: PlacementOptions,
 ): LabelPlacement | undefined {
   const { device, radius, isWeakPoint } = node;
   const isEnlarged = radius > getFullRadius(device);

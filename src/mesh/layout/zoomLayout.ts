@@ -1,5 +1,6 @@
+import { createLabelText, MAX_LABEL_WIDTH } from './findLabelPlacement';
 import { scaleBox } from './geometry';
-import type { GraphLayout, LayoutNode } from './GraphLayout';
+import type { GraphLayout, LabelPlacement, LayoutNode } from './GraphLayout';
 import { getFullRadius, MAX_NODE_SCALE } from './nodeMetrics';
 
 /** Nodes grow more slowly than the distances between them, which makes space for labels. */
@@ -12,6 +13,13 @@ export function getMaxZoom({ nodeScale }: GraphLayout): number {
   return MAX_FULL_SIZE_ZOOM / nodeScale;
 }
 
+/** A reserved label's space grows with the zoom, which restores text that was shortened at fit. */
+function widenReservedLabel(node: LayoutNode, zoom: number): LabelPlacement | undefined {
+  if (!node.reservedLabel) return undefined;
+  const { text, direction } = node.reservedLabel;
+  return { direction, text: createLabelText(node, Math.min(text.width * zoom, MAX_LABEL_WIDTH)) };
+}
+
 /** Magnifies a layout about its top left corner. */
 export function zoomLayout(layout: GraphLayout, zoom: number): GraphLayout {
   if (zoom === 1) return layout;
@@ -21,6 +29,7 @@ export function zoomLayout(layout: GraphLayout, zoom: number): GraphLayout {
     x: node.x * zoom,
     y: node.y * zoom,
     radius: Math.min(node.radius * growth, getFullRadius(node.device) * MAX_NODE_SCALE),
+    reservedLabel: widenReservedLabel(node, zoom),
   });
   return {
     nodes: layout.nodes.map(zoomNode),
