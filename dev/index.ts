@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import { createElement, type ReactElement, use } from 'react';
-import { Platform } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 import { App } from '../App';
 import { ThemeProvider } from '../src/components/app/ThemeProvider';
 import { createPhone } from '../src/services/createPhone';
@@ -45,5 +45,7 @@ function DevApp(): ReactElement {
   return createElement(ThemeProvider, null, createElement(DevFrame, { settings, app }));
 }
 
+// React Native Web always reports a fontScale of 1.
+if (devGlobals.fontScale !== undefined) Dimensions.get('window').fontScale = devGlobals.fontScale;
 if (isBrowser) preventClickAfterGraphTap();
 registerRootComponent(DevApp);

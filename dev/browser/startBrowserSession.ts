@@ -12,6 +12,7 @@ export interface PageOptions {
   settings?: Partial<FakeSettings>;
   viewport?: { width: number; height: number };
   colorScheme?: 'light' | 'dark';
+  fontScale?: number;
 }
 
 export interface BrowserSession {
@@ -25,7 +26,7 @@ export async function startBrowserSession(): Promise<BrowserSession> {
   const server = await startDevServer();
 
   async function openApp(options: PageOptions = {}): Promise<AppPage> {
-    const { settings, viewport = { width: 390, height: 844 }, colorScheme } = options;
+    const { settings, viewport = { width: 390, height: 844 }, colorScheme, fontScale } = options;
     const page = await browser.newPage({
       viewport,
       colorScheme,
@@ -36,10 +37,13 @@ export async function startBrowserSession(): Promise<BrowserSession> {
     });
     page.setDefaultTimeout(ACTION_TIMEOUT_MS);
     const app = new AppPage(page, server.url);
-    const initialSettings: Partial<FakeSettings> = { latency: 'instant', ...settings };
+    const devGlobals: DevGlobals = {
+      initialFakeSettings: { latency: 'instant', ...settings },
+      fontScale,
+    };
     await page.addInitScript((json) => {
-      (globalThis as DevGlobals).initialFakeSettings = JSON.parse(json) as Partial<FakeSettings>;
-    }, JSON.stringify(initialSettings));
+      Object.assign(globalThis, JSON.parse(json));
+    }, JSON.stringify(devGlobals));
     await page.goto(server.url, { timeout: LOAD_TIMEOUT_MS });
     return app;
   }

@@ -5,5 +5,7 @@ import type { FakeSettings } from '../fakes/FakeSettings';
 export interface DevGlobals {
   /** Set before the app loads. It also hides the scenario control. */
   initialFakeSettings?: Partial<FakeSettings>;
+  /** Set before the app loads, to imitate the system's text size. */
+  fontScale?: number;
   fakeSettingsStore?: FakeSettingsStore;
 }

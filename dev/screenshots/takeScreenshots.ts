@@ -64,7 +64,11 @@ async function runScene(
 ): Promise<string[]> {
   const [width = 0, height = 0] = options.size.split('x').map(Number);
   const fontScale = options['font-scale'];
-  const app = await session.openApp({ settings: scene.settings, viewport: { width, height } });
+  const app = await session.openApp({
+    settings: scene.settings,
+    viewport: { width, height },
+    fontScale,
+  });
   const { page, errors } = app;
 
   async function takeScreenshot(stateName: string): Promise<void> {

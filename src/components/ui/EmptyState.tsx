@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     padding: 24,
-    paddingBottom: FLOATING_BAR_HEIGHT - 24,
+    paddingBottom: FLOATING_BAR_HEIGHT,
   },
   text: { maxWidth: 420, textAlign: 'center' },
   title: { marginTop: 20, marginBottom: 8 },

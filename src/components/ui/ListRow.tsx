@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { IconName } from '../../constants/icons';
 import type { Tone } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
@@ -7,6 +7,9 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconBadge } from './IconBadge';
 import { Touchable } from './Touchable';
+
+/** The width of a long word at the default text size. */
+const MIN_TEXT_WIDTH = 120;
 
 interface ListRowProps {
   title: string;
@@ -24,9 +27,10 @@ interface ListRowProps {
 }
 
 function Line({ children, trailing }: { children: ReactNode; trailing: ReactNode }): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.line}>
-      <View style={styles.text}>{children}</View>
+      <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>{children}</View>
       {trailing}
     </View>
   );
@@ -90,6 +94,6 @@ const styles = StyleSheet.create({
     columnGap: 8,
     rowGap: 4,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: '52%' },
+  text: { flexGrow: 1, flexShrink: 1 },
   chevron: { marginLeft: -8, marginRight: -4 },
 });
