@@ -30,10 +30,11 @@ export function RootNavigator({ sheets }: { sheets: SheetPresentation }): ReactE
   return (
     <NavigationContainer theme={createNavigationTheme(theme)}>
       <Stack.Navigator
-        layout={({ children, descriptors }) => (
+        layout={({ children, descriptors, state }) => (
           <>
             {children}
             <AppNotices
+              isTabBarVisible={state.routes[state.index]?.name === 'Home'}
               isSheetOpen={Object.values(descriptors).some(
                 ({ options }) => options.presentation === sheets.options.presentation,
               )}

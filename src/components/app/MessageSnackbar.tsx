@@ -8,8 +8,12 @@ import { useAppStore } from '../../hooks/useAppStore';
 
 const MESSAGE_DURATION_MS = 6000;
 
-/** Shows queued messages one at a time, above the tab bar and the Scan button. */
-export function MessageSnackbar(): ReactElement | null {
+/** Shows queued messages one at a time, above the controls at the bottom of the screen. */
+export function MessageSnackbar({
+  isTabBarVisible,
+}: {
+  isTabBarVisible: boolean;
+}): ReactElement | null {
   const message = useAppStore('messages', (state) => state.messages[0]);
   const dismissMessage = useAppStore('messages', (state) => state.dismissMessage);
   useAnnouncement(message);
@@ -24,7 +28,7 @@ export function MessageSnackbar(): ReactElement | null {
       icon="close"
       iconAccessibilityLabel="Dismiss"
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      wrapperStyle={styles.wrapper}
+      wrapperStyle={[styles.wrapper, isTabBarVisible && styles.aboveTabBar]}
       style={styles.snackbar}
     >
       {message}
@@ -33,6 +37,7 @@ export function MessageSnackbar(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  wrapper: { bottom: TAB_BAR_HEIGHT + FLOATING_BAR_HEIGHT - 8, maxWidth: 560, alignSelf: 'center' },
+  wrapper: { bottom: FLOATING_BAR_HEIGHT - 8, maxWidth: 560, alignSelf: 'center' },
+  aboveTabBar: { marginBottom: TAB_BAR_HEIGHT },
   snackbar: { marginHorizontal: 16, borderRadius: CONTROL_RADIUS },
 });
