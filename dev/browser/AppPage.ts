@@ -36,6 +36,7 @@ export class AppPage {
 
   async fillField(label: string | RegExp, text: string): Promise<void> {
     const field = this.page.getByLabel(label, { exact: true }).and(this.page.locator('input'));
+    // Focusing first keeps selectTextOnFocus from selecting the new text.
     await field.tap();
     await field.fill(text);
   }

@@ -42,6 +42,26 @@ test("a promoted router stays a router despite its former parent's row", async (
   ]);
 });
 
+test.each([
+  ['it has a router RLOC16', 3, { '0/53/64': 0xa000 }],
+  ['it has a child', 3, { '0/53/7': [createNeighborRow({ name: 'Sensor', rloc16: 0xa001 })] }],
+  ['that row is 60 s old', 60, {}],
+])(
+  'a router without routes that is listed as a child stays a router when %s',
+  async (_evidence, ageSec, attributes) => {
+    const neighbors = [createNeighborRow({ name: 'Lamp', rloc16: 0x1001, ageSec })];
+
+    const snapshot = await scanScript({
+      nodes: [
+        { ...PLUG, attributes: { '0/53/7': neighbors } },
+        { name: 'Lamp', rloc16: 0xa000, attributes: { '0/53/8': [], ...attributes } },
+      ],
+    });
+
+    expect(findDevice(snapshot, 'Lamp').role).toBe('router');
+  },
+);
+
 test('a demoted router is a child when the most recent row says so', async () => {
   const neighbors = [
     createNeighborRow({ name: 'Other', rloc16: 0x2000, ageSec: 80 }),
